@@ -1,0 +1,41 @@
+"""Session tokens: signed JWTs whose `jti` is the ID of a revocable row."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from jose import JWTError, jwt
+
+from app.auth.errors import UnauthorizedError
+from app.auth.models import AuthSession
+from app.context import AppContext
+
+TOKEN_LIFETIME = timedelta(days=180)
+TOKEN_ALGORITHM = "HS256"
+
+
+async def issue_token(context: AppContext, account_id: UUID) -> str:
+    auth_session = AuthSession(
+        id=uuid4(), account_id=account_id, expires_at=context.get_current_time() + TOKEN_LIFETIME
+    )
+    async with context.session_factory.begin() as session:
+        session.add(auth_session)
+    claims = {"jti": str(auth_session.id), "exp": auth_session.expires_at}
+    return jwt.encode(claims, context.settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def authenticate_token(context: AppContext, token: str) -> AuthSession:
+    """Return the session of `token`, with its account loaded, or raise UnauthorizedError."""
+    try:
+        claims = jwt.decode(
+            token,
+            context.settings.session_secret.get_secret_value(),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require_exp": True, "require_jti": True},
+        )
+    except JWTError:
+        raise UnauthorizedError from None
+    async with context.session_factory.begin() as session:
+        auth_session = await session.get(AuthSession, UUID(claims["jti"]))
+    if auth_session is None or auth_session.expires_at <= context.get_current_time():
+        raise UnauthorizedError
+    return auth_session

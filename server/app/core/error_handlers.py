@@ -1,0 +1,46 @@
+"""Converts exceptions to `{code, message}` responses."""
+
+import logging
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from app.core.errors import ApiError, InternalError, InvalidRequestError, ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
+
+DATABASE_OUTAGE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
+
+
+def convert_to_api_error(error: Exception) -> ApiError:
+    if isinstance(error, ApiError):
+        return error
+    if isinstance(error, RequestValidationError):
+        # FastAPI's default body echoes the input, which can be a password or journal text.
+        problems = [f"{'.'.join(map(str, item['loc']))}: {item['type']}" for item in error.errors()]
+        return InvalidRequestError("; ".join(problems))
+    if isinstance(error, DATABASE_OUTAGE_ERRORS):
+        logger.error("Database request failed with %s", type(error).__name__)
+        return ServiceUnavailableError()
+    return InternalError()
+
+
+async def handle_error(_request: Request, error: Exception) -> JSONResponse:
+    api_error = convert_to_api_error(error)
+    body = {"code": api_error.code, "message": api_error.message}
+    return JSONResponse(body, api_error.status_code, api_error.headers)
+
+
+async def handle_routing_error(_request: Request, error: HTTPException) -> JSONResponse:
+    code = "not_found" if error.status_code == 404 else "invalid_request"
+    return JSONResponse({"code": code, "message": error.detail}, error.status_code, error.headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    for error_class in (ApiError, RequestValidationError, *DATABASE_OUTAGE_ERRORS, Exception):
+        app.exception_handler(error_class)(handle_error)
+    app.exception_handler(HTTPException)(handle_routing_error)

@@ -1,0 +1,50 @@
+"""Server configuration, read from environment variables."""
+
+from typing import Annotated, Literal, TypeVar
+
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
+
+class Settings(DatabaseSettings):
+    session_secret: Annotated[SecretStr, Field(min_length=32)]
+
+    smtp_host: str
+    smtp_port: int
+    smtp_sender: EmailStr
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+
+    model_base_url: HttpUrl
+    model_name: str
+    model_provider_name: str
+    model_api_key: SecretStr | None = None
+    model_idle_timeout_seconds: float = 30
+    model_total_timeout_seconds: float = 90
+
+    operator_name: str
+    operator_email: EmailStr
+
+    auth_address_limit: str = "20/minute;200/hour"
+    websocket_idle_timeout_seconds: float = 10
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment, or exit and name each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid configuration. {'; '.join(problems)}") from None

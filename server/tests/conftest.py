@@ -1,0 +1,120 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import httpx
+import pytest
+
+from app.accounts.models import Account
+from app.auth.tokens import issue_token
+from app.context import ServerDependencies
+from app.core.database import Base
+from app.core.settings import Settings
+from app.factory import create_app
+from app.subscriptions.models import Subscription
+from dev.databases import create_temporary_database
+from tests.support.clock import FakeClock
+
+pytest_plugins = ["tests.support.provider_fixtures"]
+
+
+@dataclass
+class SignedInAccount:
+    id: UUID
+    email: str
+    token: str
+
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.token}"}
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def settings_overrides():
+    """Override or parametrize this fixture to change a test's settings."""
+    return {}
+
+
+@pytest.fixture
+def settings(database_url, model_base_url, unused_tcp_port, settings_overrides):
+    values = {
+        "database_url": database_url,
+        "session_secret": "test-secret-of-at-least-32-characters",
+        "smtp_host": "127.0.0.1",
+        "smtp_port": unused_tcp_port,
+        "smtp_sender": "umbral@example.com",
+        "smtp_security": "none",
+        "model_base_url": model_base_url,
+        "model_name": "test-model",
+        "model_provider_name": "Test Provider",
+        "operator_name": "Test Operator",
+        "operator_email": "operator@example.com",
+    }
+    return Settings(**values | settings_overrides)
+
+
+@pytest.fixture
+async def app(settings, clock):
+    dependencies = ServerDependencies(
+        purchase_verifiers={}, get_current_time=clock.get_current_time
+    )
+    app = create_app(settings, dependencies)
+    async with app.router.lifespan_context(app):
+        async with app.state.context.session_factory.begin() as session:
+            for table in reversed(Base.metadata.sorted_tables):
+                await session.execute(table.delete())
+        yield app
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+async def client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://127.0.0.1") as client:
+        yield client
+
+
+@pytest.fixture
+def create_account(context, clock):
+    async def create_account(entitlement="free", **columns):
+        defaults = {
+            "id": uuid4(),
+            "email": f"{uuid4().hex}@example.com",
+            "birth_year": 1990,
+            "locale": "en",
+            "time_zone": "UTC",
+            "created_at": clock.now,
+        }
+        account = Account(**defaults | columns)
+        async with context.session_factory.begin() as session:
+            session.add(account)
+            await session.flush()
+            if entitlement == "premium":
+                session.add(
+                    Subscription(
+                        account_id=account.id,
+                        store="apple",
+                        purchase_id=uuid4().hex,
+                        purchase_token=uuid4().hex,
+                        expires_at=clock.now + timedelta(days=30),
+                        checked_at=clock.now,
+                    )
+                )
+        return SignedInAccount(account.id, account.email, await issue_token(context, account.id))
+
+    return create_account
