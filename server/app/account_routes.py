@@ -3,10 +3,10 @@
 from fastapi import APIRouter
 
 from app.accounts.router import router as accounts_router
-from app.core.settings import Settings
+from app.auth.router import router as auth_router
+from app.subscriptions.router import router as subscriptions_router
 
-
-def create_account_router(settings: Settings) -> APIRouter:
-    router = APIRouter()
-    router.include_router(accounts_router)
-    return router
+account_router = APIRouter()
+account_router.include_router(auth_router)
+account_router.include_router(accounts_router)
+account_router.include_router(subscriptions_router)

@@ -7,17 +7,17 @@ from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
-from app.account_routes import create_account_router
+from app.account_routes import account_router
 from app.ai_routes import ai_router
 from app.context import AppContext, ServerDependencies
+from app.core.address_limit import create_address_limit
 from app.core.database import create_database_engine
 from app.core.error_handlers import register_error_handlers
 from app.core.errors import InvalidRequestError, ServiceUnavailableError, describe_errors
+from app.core.schemas import MAX_BODY_BYTES
 from app.core.settings import Settings
 from app.health.router import router as health_router
 from app.llm.http_client import create_model_http_client
-
-MAX_BODY_BYTES = 1024 * 1024
 
 
 def create_app(settings: Settings, dependencies: ServerDependencies) -> FastAPI:
@@ -47,9 +47,10 @@ def create_app(settings: Settings, dependencies: ServerDependencies) -> FastAPI:
             413: {"description": "The request body exceeds 1 MiB."},
         },
     )
+    app.state.enforce_address_limit = create_address_limit(settings.auth_address_limit)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     register_error_handlers(app)
     app.include_router(health_router)
-    app.include_router(create_account_router(settings))
+    app.include_router(account_router)
     app.include_router(ai_router)
     return app

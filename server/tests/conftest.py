@@ -1,5 +1,4 @@
 from dataclasses import dataclass
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 import httpx
@@ -11,8 +10,10 @@ from app.context import ServerDependencies
 from app.core.database import Base
 from app.core.settings import Settings
 from app.factory import create_app
-from app.subscriptions.models import Subscription
+from dev.accounts import subscribe_account
 from dev.databases import create_temporary_database
+from dev.purchase_verifier import FakePurchaseVerifier
+from dev.smtp_sink import SmtpSink
 from tests.support.clock import FakeClock
 
 pytest_plugins = ["tests.support.provider_fixtures"]
@@ -47,12 +48,28 @@ def settings_overrides():
 
 
 @pytest.fixture
-def settings(database_url, model_base_url, unused_tcp_port, settings_overrides):
+async def smtp_sink():
+    async with SmtpSink() as sink:
+        yield sink
+
+
+@pytest.fixture
+def fake_store(clock):
+    return FakePurchaseVerifier(clock.get_current_time)
+
+
+@pytest.fixture
+def purchase_verifiers(fake_store):
+    return {"apple": fake_store, "google": fake_store}
+
+
+@pytest.fixture
+def settings(database_url, model_base_url, smtp_sink, settings_overrides):
     values = {
         "database_url": database_url,
         "session_secret": "test-secret-of-at-least-32-characters",
         "smtp_host": "127.0.0.1",
-        "smtp_port": unused_tcp_port,
+        "smtp_port": smtp_sink.port,
         "smtp_sender": "umbral@example.com",
         "smtp_security": "none",
         "model_base_url": model_base_url,
@@ -65,10 +82,8 @@ def settings(database_url, model_base_url, unused_tcp_port, settings_overrides):
 
 
 @pytest.fixture
-async def app(settings, clock):
-    dependencies = ServerDependencies(
-        purchase_verifiers={}, get_current_time=clock.get_current_time
-    )
+async def app(settings, purchase_verifiers, clock):
+    dependencies = ServerDependencies(purchase_verifiers, clock.get_current_time)
     app = create_app(settings, dependencies)
     async with app.router.lifespan_context(app):
         async with app.state.context.session_factory.begin() as session:
@@ -103,18 +118,8 @@ def create_account(context, clock):
         account = Account(**defaults | columns)
         async with context.session_factory.begin() as session:
             session.add(account)
-            await session.flush()
-            if entitlement == "premium":
-                session.add(
-                    Subscription(
-                        account_id=account.id,
-                        store="apple",
-                        purchase_id=uuid4().hex,
-                        purchase_token=uuid4().hex,
-                        expires_at=clock.now + timedelta(days=30),
-                        checked_at=clock.now,
-                    )
-                )
+        if entitlement == "premium":
+            await subscribe_account(context, account)
         return SignedInAccount(account.id, account.email, await issue_token(context, account.id))
 
     return create_account

@@ -1,9 +1,15 @@
 """Reads and changes the account record."""
 
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from app.accounts.models import Account
-from app.accounts.schemas import AccountResponse, UpdateAccountRequest
+from app.accounts.schemas import AccountResponse, SetPasswordRequest, UpdateAccountRequest
+from app.auth.codes import consume_code
+from app.auth.email_limits import reset_email_limit
+from app.auth.keyed_hash import compute_keyed_hash
+from app.auth.models import AuthSession, EmailCode, EmailCounter
+from app.auth.passwords import PASSWORD_ATTEMPT_LIMIT, authenticate_password, hash_password
+from app.auth.tokens import consume_password_grant
 from app.context import AppContext
 from app.subscriptions.entitlement import resolve_entitlement
 from app.usage.plans import PLANS
@@ -36,3 +42,38 @@ async def update_account(
         )
     account.locale = request.locale
     return await describe_account(context, account)
+
+
+async def set_password(
+    context: AppContext, auth_session: AuthSession, request: SetPasswordRequest
+) -> AccountResponse:
+    """Store the new password and revoke every session of the account except `auth_session`."""
+    account = auth_session.account
+    if request.current_password is not None:
+        await authenticate_password(context, account.email, request.current_password)
+    elif request.code is not None:
+        await consume_code(context, account.email, "authentication", request.code)
+    else:
+        await consume_password_grant(context, auth_session.id)
+
+    account.password_hash = await hash_password(request.password)
+    async with context.session_factory.begin() as session:
+        await session.execute(
+            update(Account).filter_by(id=account.id).values(password_hash=account.password_hash)
+        )
+        await session.execute(
+            delete(AuthSession).where(
+                AuthSession.account_id == account.id, AuthSession.id != auth_session.id
+            )
+        )
+    await reset_email_limit(context, account.email, PASSWORD_ATTEMPT_LIMIT)
+    return await describe_account(context, account)
+
+
+async def delete_account(context: AppContext, email: str) -> None:
+    """Delete every row about `email`. Tables with an `account_id` column follow by cascade."""
+    email_hash = compute_keyed_hash(context.settings, email)
+    async with context.session_factory.begin() as session:
+        await session.execute(delete(Account).filter_by(email=email))
+        await session.execute(delete(EmailCode).filter_by(email_hash=email_hash))
+        await session.execute(delete(EmailCounter).filter_by(email_hash=email_hash))

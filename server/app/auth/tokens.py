@@ -4,18 +4,26 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
+from sqlalchemy import delete, update
 
-from app.auth.errors import UnauthorizedError
+from app.auth.errors import InvalidCredentialsError, UnauthorizedError
 from app.auth.models import AuthSession
 from app.context import AppContext
 
 TOKEN_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+PASSWORD_GRANT_LIFETIME = timedelta(minutes=10)
 
 
-async def issue_token(context: AppContext, account_id: UUID) -> str:
+async def issue_token(
+    context: AppContext, account_id: UUID, *, has_password_grant: bool = False
+) -> str:
+    now = context.get_current_time()
     auth_session = AuthSession(
-        id=uuid4(), account_id=account_id, expires_at=context.get_current_time() + TOKEN_LIFETIME
+        id=uuid4(),
+        account_id=account_id,
+        expires_at=now + TOKEN_LIFETIME,
+        password_grant_expires_at=now + PASSWORD_GRANT_LIFETIME if has_password_grant else None,
     )
     async with context.session_factory.begin() as session:
         session.add(auth_session)
@@ -39,3 +47,24 @@ async def authenticate_token(context: AppContext, token: str) -> AuthSession:
     if auth_session is None or auth_session.expires_at <= context.get_current_time():
         raise UnauthorizedError
     return auth_session
+
+
+async def revoke_session(context: AppContext, session_id: UUID) -> None:
+    async with context.session_factory.begin() as session:
+        await session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+
+
+async def consume_password_grant(context: AppContext, session_id: UUID) -> None:
+    """Clear the session's unexpired password grant, or raise InvalidCredentialsError."""
+    statement = (
+        update(AuthSession)
+        .where(
+            AuthSession.id == session_id,
+            AuthSession.password_grant_expires_at > context.get_current_time(),
+        )
+        .values(password_grant_expires_at=None)
+        .returning(AuthSession.id)
+    )
+    async with context.session_factory.begin() as session:
+        if await session.scalar(statement) is None:
+            raise InvalidCredentialsError("This session must send currentPassword or code.")

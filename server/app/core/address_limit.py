@@ -4,7 +4,7 @@ import math
 import time
 from collections.abc import Awaitable, Callable
 
-from fastapi import Request
+from fastapi import Depends, Request
 from slowapi import Limiter
 from slowapi.errors import RateLimitExceeded
 from slowapi.util import get_remote_address
@@ -29,3 +29,11 @@ def create_address_limit(limit: str) -> Callable[[Request], Awaitable[None]]:
             raise RateLimitedError(math.ceil(window.reset_time - time.time())) from None
 
     return enforce_address_limit
+
+
+async def _apply_address_limit(request: Request) -> None:
+    await request.app.state.enforce_address_limit(request)
+
+
+# Applies AUTH_ADDRESS_LIMIT. `create_app` builds the limiter, so each app has its own counters.
+ADDRESS_LIMIT = Depends(_apply_address_limit)

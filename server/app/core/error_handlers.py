@@ -31,7 +31,7 @@ def convert_to_api_error(error: Exception) -> ApiError:
 
 async def handle_error(_request: Request, error: Exception) -> JSONResponse:
     api_error = convert_to_api_error(error)
-    body = {"code": api_error.code, "message": api_error.message}
+    body = api_error.build_response().model_dump()
     return JSONResponse(body, api_error.status_code, api_error.headers)
 
 

@@ -43,6 +43,7 @@ class ApiError(Exception):
 
     status_code: ClassVar[int]
     code: ClassVar[ErrorCode]
+    response_model: ClassVar[type[ErrorResponse]] = ErrorResponse
     message: str
 
     def __init__(self, message: str | None = None) -> None:
@@ -50,6 +51,9 @@ class ApiError(Exception):
             self.message = message
         self.headers: dict[str, str] = {}
         super().__init__(self.message)
+
+    def build_response(self) -> ErrorResponse:
+        return ErrorResponse(code=self.code, message=self.message)
 
 
 class InvalidRequestError(ApiError):
@@ -82,10 +86,15 @@ class InternalError(ApiError):
 
 def describe_errors(*error_classes: type[ApiError]) -> dict[int | str, dict[str, Any]]:
     """Build a route's OpenAPI `responses` from the errors that it can raise."""
-    codes_by_status: dict[int, list[str]] = {}
+    responses: dict[int | str, dict[str, Any]] = {}
     for error_class in error_classes:
-        codes_by_status.setdefault(error_class.status_code, []).append(error_class.code)
-    return {
-        status_code: {"model": ErrorResponse, "description": ", ".join(codes)}
-        for status_code, codes in codes_by_status.items()
-    }
+        codes = [item.code for item in error_classes if item.status_code == error_class.status_code]
+        responses[error_class.status_code] = {
+            "model": error_class.response_model,
+            "description": ", ".join(codes),
+        }
+    if RateLimitedError in error_classes:
+        responses[RateLimitedError.status_code]["headers"] = {
+            "Retry-After": {"description": "The delay in seconds.", "schema": {"type": "integer"}}
+        }
+    return responses

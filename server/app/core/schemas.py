@@ -6,6 +6,8 @@ from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 from typing_extensions import TypeAliasType
 
+MAX_BODY_BYTES = 1024 * 1024
+
 # TypeAliasType makes an alias a named OpenAPI component, so the app gets a type for it.
 Locale = TypeAliasType("Locale", Literal["en", "mk", "it", "es", "de"])
 PersonaId = TypeAliasType("PersonaId", Literal["mirror", "shadow", "wise", "child", "anima"])

@@ -14,7 +14,15 @@ class DatabaseSettings(EnvironmentSettings):
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
 
 
-class Settings(DatabaseSettings):
+class ModelSettings(EnvironmentSettings):
+    model_base_url: HttpUrl
+    model_name: str
+    model_api_key: SecretStr | None = None
+    model_idle_timeout_seconds: float = 30
+    model_total_timeout_seconds: float = 90
+
+
+class Settings(DatabaseSettings, ModelSettings):
     session_secret: Annotated[SecretStr, Field(min_length=32)]
 
     smtp_host: str
@@ -24,13 +32,7 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
 
-    model_base_url: HttpUrl
-    model_name: str
     model_provider_name: str
-    model_api_key: SecretStr | None = None
-    model_idle_timeout_seconds: float = 30
-    model_total_timeout_seconds: float = 90
-
     operator_name: str
     operator_email: EmailStr
 

@@ -21,4 +21,4 @@ class Subscription(Base):
     purchase_id: Mapped[str]
     purchase_token: Mapped[str]
     expires_at: Mapped[datetime]
-    checked_at: Mapped[datetime]
+    next_check_at: Mapped[datetime]

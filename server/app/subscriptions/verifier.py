@@ -12,10 +12,20 @@ Store = TypeAliasType("Store", Literal["apple", "google"])
 
 @dataclass(frozen=True)
 class VerifiedPurchase:
+    # The same for every renewal of one subscription.
     purchase_id: str
+    # The account that the app named at checkout. None for a purchase made outside the app.
     purchaser_account_id: UUID | None
-    expires_at: datetime
+    # The end of access. None when the store grants none, as after expiry or a refund.
+    expires_at: datetime | None
+    needs_acknowledgement: bool = False
 
 
 class PurchaseVerifier(Protocol):
-    async def verify_purchase(self, purchase_token: str) -> VerifiedPurchase: ...
+    """Both methods raise StoreUnavailableError when the store gives no usable answer."""
+
+    async def verify_purchase(self, purchase_token: str) -> VerifiedPurchase:
+        """Raise PurchaseInvalidError unless the token is for this app's subscription product."""
+
+    async def acknowledge_purchase(self, purchase_token: str) -> None:
+        """Confirm delivery of a purchase whose `needs_acknowledgement` is true."""

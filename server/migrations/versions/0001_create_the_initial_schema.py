@@ -1,4 +1,4 @@
-"""Create accounts"""
+"""Create the initial schema"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -21,10 +21,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
     )
     op.create_table(
+        "email_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_expires_at"), "email_codes", ["expires_at"], unique=False)
+    op.create_table(
+        "email_counters",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("limit_name", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", "limit_name", name=op.f("pk_email_counters")),
+    )
+    op.create_index(
+        op.f("ix_email_counters_expires_at"), "email_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("password_grant_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["account_id"],
             ["accounts.id"],
@@ -40,13 +61,27 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_reports_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_account_id"), "reports", ["account_id"], unique=False)
+    op.create_table(
         "subscriptions",
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("store", sa.Text(), nullable=False),
         sa.Column("purchase_id", sa.Text(), nullable=False),
         sa.Column("purchase_token", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"],
             ["accounts.id"],
@@ -77,7 +112,13 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("usage_counters")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_reports_account_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_account_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_email_counters_expires_at"), table_name="email_counters")
+    op.drop_table("email_counters")
+    op.drop_index(op.f("ix_email_codes_expires_at"), table_name="email_codes")
+    op.drop_table("email_codes")
     op.drop_table("accounts")
