@@ -9,6 +9,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from app.account_routes import account_router
 from app.ai_routes import ai_router
+from app.auth.cleanup import run_periodic_cleanup
 from app.context import AppContext, ServerDependencies
 from app.core.address_limit import create_address_limit
 from app.core.database import create_database_engine
@@ -32,7 +33,8 @@ def create_app(settings: Settings, dependencies: ServerDependencies) -> FastAPI:
                 purchase_verifiers=dependencies.purchase_verifiers,
                 get_current_time=dependencies.get_current_time,
             )
-            yield
+            async with run_periodic_cleanup(app.state.context):
+                yield
         await engine.dispose()
 
     app = FastAPI(
@@ -44,7 +46,10 @@ def create_app(settings: Settings, dependencies: ServerDependencies) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         responses={
             **describe_errors(InvalidRequestError, ServiceUnavailableError),
-            413: {"description": "The request body exceeds 1 MiB."},
+            413: {
+                "description": "The request body exceeds 1 MiB.",
+                "content": {"text/plain": {"schema": {"type": "string"}}},
+            },
         },
     )
     app.state.enforce_address_limit = create_address_limit(settings.auth_address_limit)

@@ -1,5 +1,6 @@
 """Session tokens: signed JWTs whose `jti` is the ID of a revocable row."""
 
+import re
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -12,6 +13,8 @@ from app.context import AppContext
 
 TOKEN_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+# python-jose raises errors other than JWTError for a lone surrogate or deeply nested JSON.
+TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_.-]{1,512}")
 PASSWORD_GRANT_LIFETIME = timedelta(minutes=10)
 
 
@@ -33,6 +36,8 @@ async def issue_token(
 
 async def authenticate_token(context: AppContext, token: str) -> AuthSession:
     """Return the session of `token`, with its account loaded, or raise UnauthorizedError."""
+    if not TOKEN_PATTERN.fullmatch(token):
+        raise UnauthorizedError
     try:
         claims = jwt.decode(
             token,

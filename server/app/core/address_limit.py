@@ -13,7 +13,7 @@ from app.core.errors import RateLimitedError
 
 
 def create_address_limit(limit: str) -> Callable[[Request], Awaitable[None]]:
-    """Return a dependency that applies `limit`, such as "20/minute", per address and path."""
+    """Return a function that applies `limit`, such as "20/minute", per address and path."""
     limiter = Limiter(key_func=get_remote_address)
 
     @limiter.limit(limit)
@@ -31,9 +31,9 @@ def create_address_limit(limit: str) -> Callable[[Request], Awaitable[None]]:
     return enforce_address_limit
 
 
-async def _apply_address_limit(request: Request) -> None:
+async def apply_address_limit(request: Request) -> None:
+    """Count `request` against AUTH_ADDRESS_LIMIT, with the limiter that `create_app` built."""
     await request.app.state.enforce_address_limit(request)
 
 
-# Applies AUTH_ADDRESS_LIMIT. `create_app` builds the limiter, so each app has its own counters.
-ADDRESS_LIMIT = Depends(_apply_address_limit)
+ADDRESS_LIMIT = Depends(apply_address_limit)

@@ -4,16 +4,19 @@ import logging
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
-from sqlalchemy.exc import InterfaceError, OperationalError
+from fastapi.responses import JSONResponse, PlainTextResponse, Response
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from app.auth.errors import UnauthorizedError
 from app.core.errors import ApiError, InternalError, InvalidRequestError, ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
 
 DATABASE_OUTAGE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
+MAX_REPORTED_PROBLEMS = 10
 
 
 def convert_to_api_error(error: Exception) -> ApiError:
@@ -22,7 +25,10 @@ def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, RequestValidationError):
         # FastAPI's default body echoes the input, which can be a password or journal text.
         problems = [f"{'.'.join(map(str, item['loc']))}: {item['type']}" for item in error.errors()]
-        return InvalidRequestError("; ".join(problems))
+        return InvalidRequestError("; ".join(problems[:MAX_REPORTED_PROBLEMS]))
+    if isinstance(error, IntegrityError) and isinstance(error.orig, ForeignKeyViolation):
+        # Every foreign key refers to an account, so the account was deleted during the request.
+        return UnauthorizedError()
     if isinstance(error, DATABASE_OUTAGE_ERRORS):
         logger.error("Database request failed with %s", type(error).__name__)
         return ServiceUnavailableError()
@@ -35,7 +41,13 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
     return JSONResponse(body, api_error.status_code, api_error.headers)
 
 
-async def handle_routing_error(_request: Request, error: HTTPException) -> JSONResponse:
+async def handle_http_exception(request: Request, error: HTTPException) -> Response:
+    """Handle the errors that Starlette and FastAPI raise before a route runs."""
+    if error.status_code == 400:
+        return await handle_error(request, InvalidRequestError("The body cannot be parsed."))
+    if error.status_code == 413:
+        # The same response that RequestBodyLimitMiddleware sends when it knows the length.
+        return PlainTextResponse(error.detail, 413)
     code = "not_found" if error.status_code == 404 else "invalid_request"
     return JSONResponse({"code": code, "message": error.detail}, error.status_code, error.headers)
 
@@ -43,4 +55,4 @@ async def handle_routing_error(_request: Request, error: HTTPException) -> JSONR
 def register_error_handlers(app: FastAPI) -> None:
     for error_class in (ApiError, RequestValidationError, *DATABASE_OUTAGE_ERRORS, Exception):
         app.exception_handler(error_class)(handle_error)
-    app.exception_handler(HTTPException)(handle_routing_error)
+    app.exception_handler(HTTPException)(handle_http_exception)

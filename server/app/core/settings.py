@@ -2,8 +2,15 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
+from limits import parse_many
+from pydantic import AfterValidator, EmailStr, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def _validate_rate_limit(limit: str) -> str:
+    """slowapi only logs a limit that it cannot parse, and then applies none."""
+    parse_many(limit)
+    return limit
 
 
 class EnvironmentSettings(BaseSettings):
@@ -26,7 +33,7 @@ class Settings(DatabaseSettings, ModelSettings):
     session_secret: Annotated[SecretStr, Field(min_length=32)]
 
     smtp_host: str
-    smtp_port: int
+    smtp_port: Annotated[int, Field(ge=1, le=65535)]
     smtp_sender: EmailStr
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
@@ -36,7 +43,7 @@ class Settings(DatabaseSettings, ModelSettings):
     operator_name: str
     operator_email: EmailStr
 
-    auth_address_limit: str = "20/minute;200/hour"
+    auth_address_limit: Annotated[str, AfterValidator(_validate_rate_limit)] = "20/minute;200/hour"
     websocket_idle_timeout_seconds: float = 10
 
 

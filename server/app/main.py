@@ -1,0 +1,13 @@
+"""The production entry point: `uvicorn app.main:app`."""
+
+import logging
+
+from app.context import ServerDependencies
+from app.core.settings import Settings, load_settings
+from app.factory import create_app
+from app.subscriptions.stores import create_purchase_verifiers
+
+# At INFO, httpx would log every request URL, and a store URL contains the purchase token.
+logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+
+app = create_app(load_settings(Settings), ServerDependencies(create_purchase_verifiers()))
