@@ -29,6 +29,8 @@ CHUNK_COUNT = 20
 class FakeModelProvider:
     def __init__(self, stream_seconds: float = 0.3) -> None:
         self.requests: list[dict[str, Any]] = []
+        self.stall_started = asyncio.Event()
+        self.stall_cancelled = asyncio.Event()
         self.app = FastAPI(openapi_url=None)
         self.app.post("/v1/chat/completions")(self._create_completion)
         self._stream_seconds = stream_seconds
@@ -64,9 +66,16 @@ class FakeModelProvider:
             if index == CHUNK_COUNT // 2 and "#break" in words:
                 return
             if index == CHUNK_COUNT // 2 and "#stall" in words:
-                await asyncio.Event().wait()
+                await self._wait_for_cancellation()
         yield encode_chunk({}, "stop")
         yield "data: [DONE]\n\n"
+
+    async def _wait_for_cancellation(self) -> None:
+        self.stall_started.set()
+        try:
+            await asyncio.Event().wait()
+        finally:
+            self.stall_cancelled.set()
 
 
 def split_text(text: str, chunk_count: int) -> list[str]:

@@ -7,7 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.database import Base
 
-UsageKind = Literal["persona_message", "interpretation", "weekly_narrative"]
+UsageKind = Literal[
+    "persona_message", "interpretation", "suggestion", "weekly_narrative", "narrative", "report"
+]
 
 
 class UsageCounter(Base):

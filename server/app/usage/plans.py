@@ -20,6 +20,11 @@ PLANS = Plans(
     ),
 )
 
+# Fair-use caps, which apply to both plans and lie far above ordinary use.
+SUGGESTIONS_PER_DAY = 20
+NARRATIVES_PER_DAY = 10
+REPORTS_PER_DAY = 50
+
 
 def get_plan_limits(entitlement: Entitlement) -> PlanLimits:
     return PLANS.premium if entitlement == "premium" else PLANS.free
