@@ -11,7 +11,14 @@ def _remove_whitespace(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+def _normalize_email(email: str) -> str:
+    # A mail header would decode this MIME syntax into a different address, or a line break.
+    if "=?" in email:
+        raise ValueError("email must not contain an encoded word")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 Code = Annotated[str, Field(pattern=r"^[0-9]{6}$"), BeforeValidator(_remove_whitespace)]
 Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
