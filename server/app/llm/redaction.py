@@ -9,6 +9,9 @@ from app.core.errors import ApiError, InternalError
 
 logger = logging.getLogger(__name__)
 
+# At the DEBUG level, uvicorn logs the payload of every WebSocket frame.
+logging.getLogger("uvicorn.error").addFilter(lambda record: record.levelno != logging.DEBUG)
+
 
 def redact_error(error: Exception) -> ApiError:
     """Convert `error`. An unexpected one is logged without its message, which can quote input."""

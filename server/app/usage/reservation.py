@@ -7,10 +7,8 @@ from datetime import datetime
 
 from sqlalchemy import case, or_, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import IntegrityError
 
 from app.accounts.models import Account
-from app.auth.errors import UnauthorizedError
 from app.context import AppContext
 from app.usage.models import UsageCounter
 from app.usage.quotas import Quota
@@ -53,12 +51,8 @@ async def _increment_counter(context: AppContext, account: Account, quota: Quota
         )
         .returning(UsageCounter.resets_at)
     )
-    try:
-        async with context.session_factory.begin() as session:
-            resets_at = await session.scalar(statement)
-    except IntegrityError:
-        # The account was deleted after the request was authenticated.
-        raise UnauthorizedError from None
+    async with context.session_factory.begin() as session:
+        resets_at = await session.scalar(statement)
     if resets_at is None:
         raise quota.error_class
     return resets_at
