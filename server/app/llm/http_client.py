@@ -2,7 +2,7 @@
 
 import httpx
 
-from app.core.settings import Settings
+from app.core.settings import ModelSettings
 
 CONNECT_TIMEOUT_SECONDS = 10
 MAX_CONNECTIONS = 1000
@@ -10,7 +10,7 @@ MAX_CONNECTIONS = 1000
 MAX_KEEPALIVE_CONNECTIONS = 20
 
 
-def create_model_http_client(settings: Settings) -> httpx.AsyncClient:
+def create_model_http_client(settings: ModelSettings) -> httpx.AsyncClient:
     api_key = settings.model_api_key
     return httpx.AsyncClient(
         base_url=str(settings.model_base_url),
