@@ -1,0 +1,14 @@
+import type { CryptoProvider } from './crypto';
+import type { SqlConnection } from './database';
+import type { KeyValueStore } from './keyValueStore';
+
+/** Everything that an entry point hands to `App`: the server's address and the native modules. */
+export interface AppDependencies {
+  apiUrl: string;
+  createWebSocket(url: string): WebSocket;
+  openDatabase(fileName: string): Promise<SqlConnection>;
+  deleteDatabase(fileName: string): Promise<void>;
+  preferenceStore: KeyValueStore;
+  secureStore: KeyValueStore;
+  crypto: CryptoProvider;
+}
