@@ -1,0 +1,11 @@
+import type { AppDependencies } from '@/types/dependencies';
+
+import { getDatabaseFileName } from './openJournalDatabase';
+
+/** Removes everything on the phone that belongs to one journal. Its database must be closed. */
+export async function deleteJournalData(
+  dependencies: AppDependencies,
+  journalId: string,
+): Promise<void> {
+  await dependencies.deleteDatabase(getDatabaseFileName(journalId));
+}
