@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Button, type ButtonAction } from '../controls/Button';
+import { Illustration, type IllustrationName } from '../graphics/Illustration';
+import { ThemedText } from '../ThemedText';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  message: string;
+  action?: ButtonAction;
+}
+
+export function EmptyState({ illustration, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} />
+      <ThemedText variant="heading" align="center">
+        {message}
+      </ThemedText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.gutter,
+  },
+  action: { marginTop: spacing.md },
+});

@@ -1,0 +1,19 @@
+import Feather from '@expo/vector-icons/Feather';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/theme';
+
+import type { TextColor } from '../ThemedText';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: TextColor;
+}
+
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,60 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { glowColors, useTheme } from '@/theme';
+import type { PersonaId } from '@/types/entities';
+
+import { Glow } from './Glow';
+
+const STARS: [xPercent: number, yPercent: number, radius: number][] = [
+  [2, 17, 0.8],
+  [31, 1.5, 0.7],
+  [58, 4, 1],
+  [73, 2, 0.7],
+  [97, 14, 1.1],
+  [86, 23, 0.7],
+  [17, 27, 0.9],
+  [3, 39, 1.1],
+  [98, 37, 0.8],
+  [2, 58, 0.7],
+  [97, 61, 1],
+  [14, 72, 0.8],
+  [81, 75, 0.7],
+  [37, 81, 1],
+  [3, 86, 0.8],
+];
+
+export interface SkyBackgroundProps {
+  /** The persona whose colour the disc at the top right takes. */
+  tint?: PersonaId;
+  hasStars?: boolean;
+}
+
+export const SkyBackground = memo(function SkyBackground({
+  tint = 'shadow',
+  hasStars = false,
+}: SkyBackgroundProps): ReactNode {
+  const { colors } = useTheme();
+  const discColor = glowColors[tint];
+  return (
+    <LinearGradient aria-hidden colors={colors.backgroundGradient} style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Glow cx="96%" cy={20} radius={250} color={discColor} opacity={0.2} />
+        <Circle cx="96%" cy={20} r={124} fill={discColor} opacity={0.045} />
+        {hasStars &&
+          STARS.map(([xPercent, yPercent, radius], index) => (
+            <Circle
+              key={index}
+              cx={`${xPercent}%`}
+              cy={`${yPercent}%`}
+              r={radius}
+              fill={colors.star}
+              opacity={0.45}
+            />
+          ))}
+      </Svg>
+    </LinearGradient>
+  );
+});
