@@ -1,0 +1,22 @@
+import type { AppDependencies } from '@/types/dependencies';
+
+import { localStorageStore } from './localStorageStore';
+import { deletePreviewDatabase, openPreviewDatabase } from './previewDatabase';
+import { webCrypto } from './webCrypto';
+
+const DEFAULT_API_URL = 'http://127.0.0.1:8000';
+
+export type PreviewDependencies = AppDependencies;
+
+export function createPreviewDependencies(): PreviewDependencies {
+  return {
+    // Playwright sets `apiUrl`, because its server's port is unknown when the preview is built.
+    apiUrl: localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL,
+    createWebSocket: (url) => new WebSocket(url),
+    openDatabase: openPreviewDatabase,
+    deleteDatabase: deletePreviewDatabase,
+    preferenceStore: localStorageStore,
+    secureStore: localStorageStore,
+    crypto: webCrypto,
+  };
+}

@@ -1,0 +1,19 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Storage } from 'expo-sqlite/kv-store';
+
+import type { AppDependencies } from '@/types/dependencies';
+
+import { deviceCrypto } from './deviceCrypto';
+import { secureStore } from './secureStore';
+
+export function createDeviceDependencies(apiUrl: string): AppDependencies {
+  return {
+    apiUrl,
+    createWebSocket: (url) => new WebSocket(url),
+    openDatabase: (fileName) => openDatabaseAsync(fileName, { useNewConnection: true }),
+    deleteDatabase: deleteDatabaseAsync,
+    preferenceStore: Storage,
+    secureStore,
+    crypto: deviceCrypto,
+  };
+}

@@ -1,0 +1,4 @@
+export type AuthRoutes = {
+  AiConsent: undefined;
+  Reauthentication: undefined;
+};

@@ -1,0 +1,3 @@
+export type EncryptionRoutes = {
+  Encryption: undefined;
+};

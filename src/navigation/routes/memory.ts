@@ -1,0 +1,4 @@
+export type MemoryRoutes = {
+  MemoryEditor: { memoryItemId: string } | undefined;
+  MemorySuggestions: { conversationId: string };
+};

@@ -1,0 +1,4 @@
+import type { ScreenComponents } from '@/navigation/routes';
+import type { BackupRoutes } from '@/navigation/routes/backup';
+
+export const backupScreens: Partial<ScreenComponents<BackupRoutes>> = {};
