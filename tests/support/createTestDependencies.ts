@@ -1,0 +1,37 @@
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+import { WebSocket as NodeWebSocket } from 'ws';
+
+import type { AppDependencies } from '@/types/dependencies';
+
+import { getTestApiUrl } from './devApi';
+import { nodeCrypto } from './nodeCrypto';
+import { openNodeDatabase } from './openNodeDatabase';
+import { createTemporaryDirectory } from './temporaryDirectory';
+
+function createMemoryStore() {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    removeItem: async (key: string) => void values.delete(key),
+  };
+}
+
+/** One simulated phone: real SQLite files and the real server, with fakes for the hardware. */
+export function createTestDependencies() {
+  const databaseDirectory = createTemporaryDirectory();
+  const dependencies = {
+    apiUrl: getTestApiUrl(),
+    createWebSocket: (url: string) => new NodeWebSocket(url) as unknown as WebSocket,
+    openDatabase: (fileName: string) => openNodeDatabase(path.join(databaseDirectory, fileName)),
+    deleteDatabase: async (fileName: string) => rmSync(path.join(databaseDirectory, fileName)),
+    preferenceStore: createMemoryStore(),
+    secureStore: createMemoryStore(),
+    crypto: nodeCrypto,
+  } satisfies AppDependencies;
+  return { ...dependencies, databaseDirectory };
+}
+
+export type TestDependencies = ReturnType<typeof createTestDependencies>;

@@ -1,0 +1,30 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@react-native-community/netinfo', () => ({
+  ...jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+  useNetInfo: jest.requireActual('./deviceState').useFakeNetInfo,
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: jest.requireActual('./deviceState').getDeviceLocales,
+  useLocales: jest.requireActual('./deviceState').getDeviceLocales,
+  getCalendars: () => [{ timeZone: 'UTC' }],
+}));
+
+jest.mock('expo-haptics');
