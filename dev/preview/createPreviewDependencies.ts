@@ -3,6 +3,7 @@ import type { AppDependencies } from '@/types/dependencies';
 import { localStorageStore } from './localStorageStore';
 import { deletePreviewDatabase, openPreviewDatabase } from './previewDatabase';
 import { webCrypto } from './webCrypto';
+import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8000';
 
@@ -18,5 +19,6 @@ export function createPreviewDependencies(): PreviewDependencies {
     preferenceStore: localStorageStore,
     secureStore: localStorageStore,
     crypto: webCrypto,
+    DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -4,6 +4,7 @@ import { Storage } from 'expo-sqlite/kv-store';
 import type { AppDependencies } from '@/types/dependencies';
 
 import { deviceCrypto } from './deviceCrypto';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { secureStore } from './secureStore';
 
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
@@ -15,5 +16,6 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     preferenceStore: Storage,
     secureStore,
     crypto: deviceCrypto,
+    DateTimePicker: DeviceDateTimePicker,
   };
 }

@@ -1,5 +1,8 @@
+import type { ComponentType } from 'react';
+
 import type { CryptoProvider } from './crypto';
 import type { SqlConnection } from './database';
+import type { DateTimePickerProps } from './dateTimePicker';
 import type { KeyValueStore } from './keyValueStore';
 
 /** Everything that an entry point hands to `App`: the server's address and the native modules. */
@@ -11,4 +14,5 @@ export interface AppDependencies {
   preferenceStore: KeyValueStore;
   secureStore: KeyValueStore;
   crypto: CryptoProvider;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 import type { AppDependencies } from '@/types/dependencies';
+import { FakeDateTimePicker } from '@dev/fakes/FakeDateTimePicker';
 
 import { getTestApiUrl } from './devApi';
 import { nodeCrypto } from './nodeCrypto';
@@ -30,6 +31,7 @@ export function createTestDependencies() {
     preferenceStore: createMemoryStore(),
     secureStore: createMemoryStore(),
     crypto: nodeCrypto,
+    DateTimePicker: FakeDateTimePicker,
   } satisfies AppDependencies;
   return { ...dependencies, databaseDirectory };
 }
