@@ -4,9 +4,9 @@ import type { Conversation, Stored } from '@/types/entities';
 import { decodeTexts } from './fieldCodec';
 import type { Transaction } from './JournalDatabase';
 import { selectPage, type Page, type PageRequest } from './pagination';
-import { insertRow, type Row } from './rows';
+import { insertRow, updateRow, type Row } from './rows';
 
-async function decodeConversation(
+export async function decodeConversation(
   codec: FieldCodec,
   row: Row<Conversation>,
 ): Promise<Stored<Conversation>> {
@@ -24,6 +24,22 @@ export async function insertConversation(
     ...conversation,
     title: await codec.encode(conversation.title),
   });
+}
+
+export async function updateConversation(
+  { connection, codec }: Transaction,
+  id: string,
+  changes: Partial<Omit<Conversation, 'id'>>,
+): Promise<void> {
+  await updateRow(connection, 'conversations', id, {
+    ...changes,
+    title: changes.title === undefined ? undefined : await codec.encode(changes.title),
+  });
+}
+
+/** Also deletes the conversation's messages and draft. */
+export async function deleteConversation({ connection }: Transaction, id: string): Promise<void> {
+  await connection.runAsync('DELETE FROM conversations WHERE id = ?', [id]);
 }
 
 export async function getConversation(
