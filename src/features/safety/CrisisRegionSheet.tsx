@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, PressableScale, RowContent, RowGroup, Sheet } from '@/components';
+import {
+  KNOWN_REGION_CODES,
+  UNKNOWN_REGION_CODE,
+  type CrisisRegionCode,
+} from '@/data/crisisRegions';
+import { useTranslation } from '@/i18n';
+
+interface CrisisRegionSheetProps {
+  selectedCode: CrisisRegionCode;
+  /** Receives null if the sheet was dismissed. */
+  onClose: (pickedCode: CrisisRegionCode | null) => void;
+}
+
+export function CrisisRegionSheet({ selectedCode, onClose }: CrisisRegionSheetProps): ReactNode {
+  const { t, locale } = useTranslation();
+  const title = t('safety.region.pickerTitle');
+  const collator = new Intl.Collator(locale);
+  const sortedCodes = [...KNOWN_REGION_CODES].sort((first, second) =>
+    collator.compare(t(`safety.regions.${first}`), t(`safety.regions.${second}`)),
+  );
+  const codes: CrisisRegionCode[] = [...sortedCodes, UNKNOWN_REGION_CODE];
+  return (
+    <Sheet title={title} onClose={() => onClose(null)}>
+      <View role="radiogroup" aria-label={title}>
+        <RowGroup>
+          {codes.map((code) => (
+            <PressableScale
+              key={code}
+              role="radio"
+              aria-label={t(`safety.regions.${code}`)}
+              aria-checked={code === selectedCode}
+              onPress={() => onClose(code)}
+            >
+              <RowContent
+                label={t(`safety.regions.${code}`)}
+                trailing={code === selectedCode && <Icon name="check" color="accent" />}
+              />
+            </PressableScale>
+          ))}
+        </RowGroup>
+      </View>
+    </Sheet>
+  );
+}
