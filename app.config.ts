@@ -1,12 +1,9 @@
-import type { ExpoConfig } from 'expo/config';
+import createExpoConfig from './config/createExpoConfig';
 
-const config: ExpoConfig = {
-  name: 'Umbral',
-  slug: 'umbral',
-  version: '1.0.0',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-};
+if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error(
+    'EXPO_PUBLIC_API_URL must be an https:// URL in a production build. For development, run `npm run dev`.',
+  );
+}
 
-export default config;
+export default createExpoConfig({ name: 'Umbral', applicationId: 'app.umbral.journal', root: '.' });

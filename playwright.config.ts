@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from './e2e/support/chromiumLaunchOptions';
 import type { PreviewOptions } from './e2e/support/fixtures';
 
 const REGULAR_PHONE = { width: 390, height: 844 };
@@ -22,10 +22,7 @@ export default defineConfig<PreviewOptions>({
     locale: 'en-US',
     timezoneId: 'UTC',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--font-render-hinting=none'],
-    },
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

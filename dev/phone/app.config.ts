@@ -1,0 +1,7 @@
+import createExpoConfig from '../../config/createExpoConfig';
+
+export default createExpoConfig({
+  name: 'Umbral Dev',
+  applicationId: 'app.umbral.journal.dev',
+  root: '../..',
+});
