@@ -27,7 +27,7 @@ def create_alembic_config(database_url: str) -> Config:
 def prepare_database(database_url: str) -> None:
     """Create the database at `database_url` if it is missing, and apply all migrations."""
     with suppress(psycopg.errors.DuplicateDatabase):
-        _execute_on_server(
+        execute_on_server(
             database_url, sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
         )
     command.upgrade(create_alembic_config(database_url), "head")
@@ -41,14 +41,14 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        _execute_on_server(database_url, sql.SQL("DROP DATABASE {} WITH (FORCE)"))
+        execute_on_server(database_url, sql.SQL("DROP DATABASE {} WITH (FORCE)"))
 
 
 def _replace_database_name(database_url: str, name: str) -> str:
     return make_url(database_url).set(database=name).render_as_string(hide_password=False)
 
 
-def _execute_on_server(database_url: str, statement: sql.SQL) -> None:
+def execute_on_server(database_url: str, statement: sql.SQL) -> None:
     """Run `statement` from the maintenance database, with the URL's database name for `{}`."""
     name = sql.Identifier(make_url(database_url).database or "")
     maintenance_url = _replace_database_name(database_url, "postgres")

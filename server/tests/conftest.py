@@ -16,7 +16,7 @@ from dev.purchase_verifier import FakePurchaseVerifier
 from dev.smtp_sink import SmtpSink
 from tests.support.clock import FakeClock
 
-pytest_plugins = ["tests.support.provider_fixtures"]
+pytest_plugins = ["tests.support.auth_fixtures", "tests.support.provider_fixtures"]
 
 
 @dataclass
@@ -77,6 +77,7 @@ def settings(database_url, model_base_url, smtp_sink, settings_overrides):
         "model_provider_name": "Test Provider",
         "operator_name": "Test Operator",
         "operator_email": "operator@example.com",
+        "auth_address_limit": "10000/minute",
     }
     return Settings(**values | settings_overrides)
 

@@ -6,7 +6,7 @@ from fastapi import BackgroundTasks
 
 from app.auth.codes import CODE_LIFETIME_MINUTES, CodePurpose, issue_code
 from app.context import AppContext
-from app.core.mailer import send_email
+from app.core.mailer import build_email, open_smtp_connection, send_email
 from app.core.schemas import Locale
 
 
@@ -91,8 +91,15 @@ async def send_code(
     purpose: CodePurpose,
 ) -> None:
     """Issue a code and email it after the response, whether or not `email` has an account."""
-    code = await issue_code(context, email, purpose)
+    # Opened before the response, so that a mail outage is reported and counts against no limit.
+    connection = await open_smtp_connection(context.settings)
+    try:
+        code = await issue_code(context, email, purpose)
+    except BaseException:
+        connection.close()
+        raise
     text = CODE_EMAIL_TEXTS[locale]
     footer = text.footer.format(minutes=CODE_LIFETIME_MINUTES)
     body = f"{text.instructions[purpose]}\n\n{code}\n\n{footer}\n"
-    background_tasks.add_task(send_email, context.settings, email, text.subjects[purpose], body)
+    message = build_email(context.settings, email, text.subjects[purpose], body)
+    background_tasks.add_task(send_email, connection, message)

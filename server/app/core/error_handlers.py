@@ -24,11 +24,16 @@ def convert_to_api_error(error: Exception) -> ApiError:
         return error
     if isinstance(error, RequestValidationError):
         # FastAPI's default body echoes the input, which can be a password or journal text.
-        problems = [f"{'.'.join(map(str, item['loc']))}: {item['type']}" for item in error.errors()]
+        # So can the end of `loc`, which includes dictionary keys.
+        problems = [
+            f"{'.'.join(map(str, item['loc'][:2]))}: {item['type']}" for item in error.errors()
+        ]
         return InvalidRequestError("; ".join(problems[:MAX_REPORTED_PROBLEMS]))
-    if isinstance(error, IntegrityError) and isinstance(error.orig, ForeignKeyViolation):
-        # Every foreign key refers to an account, so the account was deleted during the request.
-        return UnauthorizedError()
+    if isinstance(error, IntegrityError):
+        if isinstance(error.orig, ForeignKeyViolation):
+            # Every foreign key refers to an account, so it was deleted during the request.
+            return UnauthorizedError()
+        logger.error("Database request failed with %s", type(error.orig).__name__)
     if isinstance(error, DATABASE_OUTAGE_ERRORS):
         logger.error("Database request failed with %s", type(error).__name__)
         return ServiceUnavailableError()
@@ -53,6 +58,7 @@ async def handle_http_exception(request: Request, error: HTTPException) -> Respo
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    for error_class in (ApiError, RequestValidationError, *DATABASE_OUTAGE_ERRORS, Exception):
+    database_errors = (IntegrityError, *DATABASE_OUTAGE_ERRORS)
+    for error_class in (ApiError, RequestValidationError, *database_errors, Exception):
         app.exception_handler(error_class)(handle_error)
     app.exception_handler(HTTPException)(handle_http_exception)
