@@ -18,6 +18,7 @@ const MAX_TITLE_LENGTH = 100;
 export interface ConversationSummary extends Stored<Conversation> {
   hasDraft: boolean;
   hasReply: boolean;
+  lastMessageId: string | null;
 }
 
 export function buildConversationTitle(firstMessageBody: string): string {
@@ -83,14 +84,17 @@ async function summarizeConversation(
 ): Promise<ConversationSummary> {
   const draft = await getDraft(transaction, { kind: 'message', ownerId: conversation.id });
   const draftTitle = buildConversationTitle(draft?.body ?? '');
-  const replyRow = await transaction.connection.getFirstAsync(
-    "SELECT 1 FROM messages WHERE conversationId = ? AND role = 'persona' LIMIT 1",
-    [conversation.id],
+  const lastMessage = await transaction.connection.getFirstAsync<{ id: string; hasReply: number }>(
+    `SELECT id,
+       EXISTS (SELECT 1 FROM messages WHERE conversationId = ? AND role = 'persona') AS hasReply
+     FROM messages WHERE conversationId = ? ORDER BY sequence DESC, id DESC LIMIT 1`,
+    [conversation.id, conversation.id],
   );
   return {
     ...conversation,
     title: conversation.title || draftTitle,
     hasDraft: draftTitle !== '',
-    hasReply: replyRow !== null,
+    hasReply: Boolean(lastMessage?.hasReply),
+    lastMessageId: lastMessage?.id ?? null,
   };
 }
