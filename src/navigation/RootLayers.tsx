@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { CrisisSheetProvider } from '@/features/safety/CrisisSheetProvider';
 import { useTheme } from '@/theme';
 
 import { DatabaseProvider } from './DatabaseProvider';
@@ -16,17 +17,19 @@ export function RootLayers(): ReactNode {
   return (
     <>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {activeJournalId === null ? (
-        <NavigationLayer>
-          <SignedOutNavigator />
-        </NavigationLayer>
-      ) : (
-        <DatabaseProvider key={activeJournalId} journalId={activeJournalId}>
+      <CrisisSheetProvider>
+        {activeJournalId === null ? (
           <NavigationLayer>
-            <SignedInNavigator />
+            <SignedOutNavigator />
           </NavigationLayer>
-        </DatabaseProvider>
-      )}
+        ) : (
+          <DatabaseProvider key={activeJournalId} journalId={activeJournalId}>
+            <NavigationLayer>
+              <SignedInNavigator />
+            </NavigationLayer>
+          </DatabaseProvider>
+        )}
+      </CrisisSheetProvider>
     </>
   );
 }
