@@ -7,5 +7,8 @@ declare global {
   var previewDependencies: PreviewDependencies;
 }
 
+// A multiline input grows with its text on a phone, but a textarea does not by default.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 globalThis.previewDependencies = createPreviewDependencies();
 registerApp(previewDependencies);
