@@ -103,6 +103,7 @@ export function buildMemoryItem(overrides: Partial<MemoryItem> = {}): MemoryItem
     sourceType: 'manual',
     sourceId: null,
     isWithheld: false,
+    isAiGenerated: false,
     createdAt: DEFAULT_INSTANT,
     updatedAt: DEFAULT_INSTANT,
     ...overrides,

@@ -4,7 +4,7 @@ import type { MemoryItem, Stored } from '@/types/entities';
 import { decodeTexts } from './fieldCodec';
 import type { Transaction } from './JournalDatabase';
 import { selectPage, type Page, type PageRequest } from './pagination';
-import { insertRow, type Row } from './rows';
+import { insertRow, updateRow, type Row } from './rows';
 
 async function decodeMemoryItem(
   codec: FieldCodec,
@@ -13,7 +13,12 @@ async function decodeMemoryItem(
   const texts = await decodeTexts(async () => ({ text: await codec.decode(row.text) }), {
     text: '',
   });
-  return { ...row, ...texts, isWithheld: Boolean(row.isWithheld) };
+  return {
+    ...row,
+    ...texts,
+    isWithheld: Boolean(row.isWithheld),
+    isAiGenerated: Boolean(row.isAiGenerated),
+  };
 }
 
 export async function insertMemoryItem(
@@ -43,4 +48,76 @@ export function listMemoryItems(
     { table: 'memoryItems', sortColumns: ['updatedAt', 'id'], decodeRow: decodeMemoryItem },
     request,
   );
+}
+
+export function listMemoryItemsOfKind(
+  transaction: Transaction,
+  kind: MemoryItem['kind'],
+  request: PageRequest,
+): Promise<Page<Stored<MemoryItem>>> {
+  return selectPage(
+    transaction,
+    {
+      table: 'memoryItems',
+      filter: { condition: 'kind = ?', parameters: [kind] },
+      sortColumns: ['updatedAt', 'id'],
+      decodeRow: decodeMemoryItem,
+    },
+    request,
+  );
+}
+
+/** Returns the newest narrative. A journal has several only after a restore has merged two. */
+export async function getCurrentNarrative(
+  transaction: Transaction,
+): Promise<Stored<MemoryItem> | null> {
+  const page = await listMemoryItemsOfKind(transaction, 'narrative', { cursor: null, pageSize: 1 });
+  return page.items[0] ?? null;
+}
+
+export function listSourceMemoryItems(
+  { connection }: Transaction,
+  sourceId: string,
+): Promise<Pick<MemoryItem, 'id' | 'kind'>[]> {
+  return connection.getAllAsync('SELECT id, kind FROM memoryItems WHERE sourceId = ?', [sourceId]);
+}
+
+/** An edit also releases a withheld narrative, since the user has now reviewed its text. */
+export async function updateMemoryItem(
+  { connection, codec }: Transaction,
+  { id, kind, text, updatedAt }: Pick<MemoryItem, 'id' | 'kind' | 'text' | 'updatedAt'>,
+): Promise<void> {
+  await updateRow(connection, 'memoryItems', id, {
+    kind,
+    text: await codec.encode(text),
+    updatedAt,
+    isWithheld: false,
+  });
+}
+
+export async function clearMemoryItemSource(
+  { connection }: Transaction,
+  sourceId: string,
+): Promise<void> {
+  await connection.runAsync('UPDATE memoryItems SET sourceId = NULL WHERE sourceId = ?', [
+    sourceId,
+  ]);
+}
+
+/** A narrative may retell a deleted theme or question, so it is either deleted too or withheld. */
+export async function deleteMemoryItems(
+  { connection }: Transaction,
+  items: Pick<MemoryItem, 'id' | 'kind'>[],
+  { shouldDeleteNarrative }: { shouldDeleteNarrative: boolean },
+): Promise<void> {
+  for (const { id } of items) {
+    await connection.runAsync('DELETE FROM memoryItems WHERE id = ?', [id]);
+  }
+  if (items.some(({ kind }) => kind !== 'narrative')) {
+    await connection.execAsync(
+      shouldDeleteNarrative
+        ? "DELETE FROM memoryItems WHERE kind = 'narrative'"
+        : "UPDATE memoryItems SET isWithheld = 1 WHERE kind = 'narrative'",
+    );
+  }
 }

@@ -86,6 +86,7 @@ export const createJournal = `
     note TEXT NOT NULL,
     UNIQUE (sessionId, "index")
   );
+  CREATE INDEX flaggedAssociationItems ON associationItems (sessionId, "index") WHERE flagged;
 
   CREATE TABLE memoryItems (
     id TEXT PRIMARY KEY NOT NULL,
@@ -93,6 +94,7 @@ export const createJournal = `
     sourceType TEXT NOT NULL,
     sourceId TEXT,
     isWithheld INTEGER NOT NULL,
+    isAiGenerated INTEGER NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     text TEXT NOT NULL
