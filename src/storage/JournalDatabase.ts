@@ -31,7 +31,34 @@ export class JournalDatabase {
   runDeletion(operation: Operation<void>): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.commitOperation(operation);
-      await this.connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+      await this.truncateWal();
+    });
+  }
+
+  /** Runs a transaction and, if it commits, switches to `nextCodec` before any other can start. */
+  runCodecChange(nextCodec: FieldCodec, operation: Operation<void>): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.commitOperation(operation);
+      this.codec = nextCodec;
+    });
+  }
+
+  /**
+   * Removes the values that a rekey replaced from the file and its WAL, and returns whether it
+   * did. A failure, such as a full disk, leaves the journal usable and `isVacuumPending` set.
+   */
+  attemptVacuum(): Promise<boolean> {
+    return this.mutex.runExclusive(async () => {
+      try {
+        // The first checkpoint frees the disk space that VACUUM needs.
+        await this.truncateWal();
+        await this.connection.execAsync('VACUUM');
+        await this.truncateWal();
+        await this.connection.execAsync('UPDATE user SET isVacuumPending = 0');
+        return true;
+      } catch {
+        return false;
+      }
     });
   }
 
@@ -43,6 +70,10 @@ export class JournalDatabase {
 
   closeConnection(): Promise<void> {
     return this.mutex.runExclusive(() => this.connection.closeAsync());
+  }
+
+  private truncateWal(): Promise<void> {
+    return this.connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
   }
 
   private async commitOperation<Result>(operation: Operation<Result>): Promise<Result> {

@@ -3,9 +3,20 @@ import type { Stored } from '@/types/entities';
 
 import { FieldDecodeError, JournalLockedError } from './errors';
 
+/**
+ * What a rekey stores for a corrupt value. Every codec rejects it, so the row stays unreadable
+ * and its ciphertext is never shown as text. U+FDD0 is a noncharacter, reserved for internal use.
+ */
+export const UNREADABLE_VALUE = '\uFDD0unreadable';
+
 export const identityCodec: FieldCodec = {
   encode: async (text) => text,
-  decode: async (storedValue) => storedValue,
+  async decode(storedValue) {
+    if (storedValue === UNREADABLE_VALUE) {
+      throw new FieldDecodeError();
+    }
+    return storedValue;
+  },
 };
 
 /** The codec of an encrypted journal until its passphrase has been entered. */
@@ -13,6 +24,18 @@ export const lockedCodec: FieldCodec = {
   encode: () => Promise.reject(new JournalLockedError()),
   decode: () => Promise.reject(new JournalLockedError()),
 };
+
+/** Returns null if `storedValue` is corrupt or was encoded under another key. */
+export async function decodeOrNull(codec: FieldCodec, storedValue: string): Promise<string | null> {
+  try {
+    return await codec.decode(storedValue);
+  } catch (error) {
+    if (error instanceof FieldDecodeError) {
+      return null;
+    }
+    throw error;
+  }
+}
 
 /** Decodes a row's texts. A corrupt row yields `emptyTexts`, so that it cannot fail a list. */
 export async function decodeTexts<Texts>(

@@ -4,11 +4,14 @@ import { NewerSchemaError } from './errors';
 import { identityCodec, lockedCodec } from './fieldCodec';
 import { JournalDatabase, type Transaction } from './JournalDatabase';
 import { MIGRATIONS } from './migrations';
+import { getSecuritySettings } from './securityRepository';
 
+// With temp_store in memory, neither VACUUM nor a statement journal copies text to another file.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
 `;
 
 export function getDatabaseFileName(journalId: string): string {
@@ -25,7 +28,11 @@ export async function openJournalDatabase(connection: SqlConnection): Promise<Jo
     }
     await connection.execAsync(CONNECTION_PRAGMAS);
     await database.runTransaction((transaction) => applyMigrations(transaction, userVersion));
-    if (!(await database.runTransaction(isJournalEncrypted))) {
+    const { keyRecord, isVacuumPending } = await database.runTransaction(getSecuritySettings);
+    if (isVacuumPending) {
+      await database.attemptVacuum();
+    }
+    if (keyRecord === null) {
       await database.setCodec(identityCodec);
     }
     return database;
@@ -47,9 +54,4 @@ async function applyMigrations({ connection }: Transaction, userVersion: number)
       await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
     }
   }
-}
-
-async function isJournalEncrypted({ connection }: Transaction): Promise<boolean> {
-  const row = await connection.getFirstAsync('SELECT 1 FROM user WHERE keyCheck IS NOT NULL', []);
-  return row !== null;
 }
