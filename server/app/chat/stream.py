@@ -1,6 +1,7 @@
 """The WebSocket protocol: one request in, progress events and one final event out."""
 
 import asyncio
+import time
 from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect
@@ -27,6 +28,8 @@ from app.llm.redaction import redact_error
 
 # Starlette and uvicorn raise RuntimeError for a send on a socket that is already closed.
 DISCONNECT_ERRORS = (WebSocketDisconnect, RuntimeError)
+# Each delta costs the server a write and the phone a render, so faster chunks are combined.
+MIN_DELTA_INTERVAL_SECONDS = 0.08
 
 
 class EventSender:
@@ -34,17 +37,20 @@ class EventSender:
         self._websocket = websocket
         self._has_sent_flag = False
         self._sent_length = 0
+        self._next_delta_time = time.monotonic()
 
     async def send_progress(self, completion: StreamedCompletion) -> None:
         if completion.safety_flag and not self._has_sent_flag:
             self._has_sent_flag = True
             await self.send_event(SafetyFlagEvent(type="safetyFlag"))
         partial_reply = completion.partial_fields.get("reply")
-        if not isinstance(partial_reply, str):
+        is_delta_due = completion.is_finished or time.monotonic() >= self._next_delta_time
+        if not (is_delta_due and isinstance(partial_reply, str)):
             return
         # Stripped like the final reply, so that the deltas add up to it.
         if text := partial_reply.strip()[self._sent_length : MAX_MESSAGE_LENGTH]:
             self._sent_length += len(text)
+            self._next_delta_time = time.monotonic() + MIN_DELTA_INTERVAL_SECONDS
             await self.send_event(DeltaEvent(type="delta", text=text))
 
     async def send_event(self, event: ChatStreamEvent) -> None:

@@ -4,9 +4,11 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
+from functools import cache
 
-from sqlalchemy import case, or_, update
+from sqlalchemy import bindparam, case, or_, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.sql.dml import ReturningInsert
 
 from app.accounts.models import Account
 from app.context import AppContext
@@ -31,31 +33,38 @@ async def reserve_usage(context: AppContext, account: Account, quota: Quota) -> 
 
 
 async def _increment_counter(context: AppContext, account: Account, quota: Quota) -> datetime:
-    """Check and increment in one statement, so that the limit holds across processes."""
     now = context.get_current_time()
-    period_end = quota.get_period_end(now, account.time_zone)
-    # A period whose requests were all refunded has not started.
-    is_new_period = or_(UsageCounter.resets_at <= now, UsageCounter.request_count == 0)
-    statement = (
-        insert(UsageCounter)
-        .values(account_id=account.id, kind=quota.kind, request_count=1, resets_at=period_end)
-        .on_conflict_do_update(
-            index_elements=[UsageCounter.account_id, UsageCounter.kind],
-            set_={
-                "request_count": case((is_new_period, 1), else_=UsageCounter.request_count + 1),
-                "resets_at": case((is_new_period, period_end), else_=UsageCounter.resets_at),
-            },
-            where=None
-            if quota.limit is None
-            else or_(is_new_period, UsageCounter.request_count < quota.limit),
-        )
-        .returning(UsageCounter.resets_at)
-    )
-    async with context.session_factory.begin() as session:
-        resets_at = await session.scalar(statement)
+    parameters = {
+        "account_id": account.id,
+        "kind": quota.kind,
+        "resets_at": quota.get_period_end(now, account.time_zone),
+        "now": now,
+    }
+    async with context.session_factory() as session:
+        # One statement is atomic, so the round trips for BEGIN and COMMIT are not needed.
+        connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        resets_at = await connection.scalar(_build_increment_statement(quota.limit), parameters)
     if resets_at is None:
         raise quota.error_class
     return resets_at
+
+
+@cache
+def _build_increment_statement(limit: int | None) -> ReturningInsert[datetime]:
+    """Check and increment in one statement, so that `limit` holds across processes."""
+    statement = insert(UsageCounter).values(request_count=1)
+    # A period whose requests were all refunded has not started.
+    is_new_period = or_(UsageCounter.resets_at <= bindparam("now"), UsageCounter.request_count == 0)
+    return statement.on_conflict_do_update(
+        index_elements=[UsageCounter.account_id, UsageCounter.kind],
+        set_={
+            "request_count": case((is_new_period, 1), else_=UsageCounter.request_count + 1),
+            "resets_at": case(
+                (is_new_period, statement.excluded.resets_at), else_=UsageCounter.resets_at
+            ),
+        },
+        where=None if limit is None else or_(is_new_period, UsageCounter.request_count < limit),
+    ).returning(UsageCounter.resets_at)
 
 
 async def _decrement_counter(

@@ -65,6 +65,12 @@ async def test_deltas_add_up_to_the_reply(stream_reply, set_model_output):
     assert join_deltas(events) == events[-1]["reply"] == 'Велиш "пак".\n\nЗошто? 🌘'
 
 
+async def test_chunks_within_the_delta_interval_are_combined(stream_reply, monkeypatch):
+    monkeypatch.setattr("app.chat.stream.MIN_DELTA_INTERVAL_SECONDS", 3600)
+
+    assert get_types(await stream_reply()) == ["delta", "delta", "result"]
+
+
 async def test_text_arrives_before_the_provider_finishes(api_url, account):
     event = await close_after_first_event(api_url, account, "#stall")
 
