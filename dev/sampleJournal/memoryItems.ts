@@ -22,6 +22,7 @@ export function buildSampleMemoryItems(now: Date): MemoryItem[] {
       sourceId:
         sourceType === 'manual' ? null : getSampleId(SOURCE_ENTITY_TYPES[sourceType], daysAgo),
       isWithheld: false,
+      isAiGenerated: kind === 'narrative',
       createdAt,
       updatedAt: createdAt,
     };
