@@ -1,0 +1,65 @@
+import type { PhraseList } from './createPhraseMatcher';
+
+const WISH = '(will|möchte?|wollte|mag|muss|sollte)';
+const INTENT = `(${WISH}|werde?|würde|könnte)`;
+// German puts other words between a verb and its particle or object.
+const GAP = '((?!nicht |nichts |nie |niemals |kein|und )* ){0,4}';
+const HEIGHT =
+  '((von|aus) (der|dem|einer|einem)|vom|vorn?|vor (den|einen|ein|die)) (brücke|dach|balkon|fenster|hochhaus|klippe|zug|auto|bahn|lkw)';
+const PILLS = '(alle|zu viele|ganze packung|ganzen) (meine )?*(tabletten|pillen|medikamente)';
+const KILL = '(umbringen|töten|erhängen|aufhängen|erschießen|vergiften|ertränken|suizidieren)';
+
+export const germanPhrases: PhraseList = {
+  foldSpelling: (text) => text.replace(/([aou])e/g, '$1'),
+  fillerWords: [
+    'einfach|nur|noch|wirklich|echt|ehrlich|ernsthaft|eigentlich|endlich|so|sehr|total|ziemlich',
+    'gar|überhaupt|doch|halt|mal|auch|schon|jetzt|gerade|grad|bald|oft|manchmal|ständig|akut',
+    'vielleicht|wohl|verdammt|bitte|langsam|wieder|immer|öfter|bloß',
+  ],
+  idioms: [
+    'vor (lauter )?(scham|lachen|langeweile|peinlichkeit|neugier|hunger|glück|müdigkeit) sterben',
+    'sterben vor (scham|lachen|langeweile|peinlichkeit|neugier|hunger|glück|müdigkeit)',
+    '(beruflich|politisch|sozial|finanziell|gesellschaftlich)* (selbstmord|suizid)',
+    'mich um (den|die|das|meinen?)|(beim *|aus versehen|versehentlich) (* )?(verletzt|geritzt|geschnitten)',
+  ],
+  statements: [
+    `(ich ${INTENT}|${INTENT} ich|(,|und|nicht mehr) (will|möchte?|werde?)) ${GAP}mich ${GAP}${KILL}`,
+    `ich mich ${GAP}(${KILL}|umbringe?|töte|erhänge|aufhänge|erschieße|ritze)`,
+    `mich ${GAP}(umzubringen|um zu bringen|zu (töten|erhängen|erschießen|vergiften|ritzen)|aufzuhängen)`,
+    `bringe? (ich )?mich ${GAP}um|(töte|erhänge?|erschieße?|ritze?) (ich )?mich(?! (nicht|nie|seit * nicht))|hänge? mich auf ,`,
+    `mir ${GAP}(das|mein) leben (zu )?nehmen?|nehme? (ich )?mir ${GAP}das leben`,
+    `mein leben ${GAP}(zu )?beenden?|beende (ich )?${GAP}mein leben|(meinem leben|allem) ${GAP}ein ende`,
+    'mit (meinem|dem) leben (schluss|abgeschlossen)|aus dem leben (zu )?scheiden|mit allem schluss (zu )?machen',
+    `${INTENT} (ich )?(heute (nacht )?)?(das )?alles beenden|alles zu beenden`,
+    '(will|möchte?|wollte|würde (ich )?(gerne?|lieber|am liebsten)) (ich )?(heute |lieber |gerne? |am liebsten |* und )?(sterben|tot sein|verrecken|krepieren)',
+    'ich (sterben|tot sein) (will|möchte)|(wunsch|wünsche mir|verdiene es|beschlossen|bereit) (, )?(zu sterben|tot zu sein)|(wünsche? (ich )?mir den|sehne mich nach dem) tod',
+    '(ich wäre?|wäre? ich) (lieber |gerne? |am liebsten |besser )?(tot|(nie|nicht) geboren|nicht mehr (da|am leben))',
+    '(besser|leichter) (* ){0,2}(, )?wenn (ich (tot|nicht mehr (da|hier|leben|am leben)|sterbe*)|es mich nicht)',
+    '(alle|welt|familie|kinder) (* ){0,2}(ohne mich (* )?besser|besser (dran )?ohne mich)|ohne mich (* ){1,3}besser dran',
+    '(will|möchte?|mag|kann) (ich )?(nicht (mehr |länger )?|nimmer )(leben|weiter ?leben|existieren|am leben sein|auf (der|dieser) welt sein)(?! wie)',
+    '(will|möchte?) (ich )?(nicht|nie) mehr (da sein|hier sein|aufwachen)|ich nicht (mehr |länger )(leben|weiterleben|da sein|aufwachen) (will|möchte)',
+    'einschlafen und (nie|nicht) (mehr )?aufwachen|(hoffe|hoffentlich|wünschte|wünsche mir|am liebsten) (, )?(* ){0,4}(nicht mehr|nie|nie mehr) (auf ,|aufwachen?|aufzuwachen)',
+    '(keinen|kein|keine) (grund|sinn|lust|kraft|bock) (mehr )?(darin )?(, )?(zu leben|zum leben|weiterzuleben|weiter zu leben|am leben zu)',
+    'leben (hat|macht) (für mich )?keinen sinn mehr|keinen sinn mehr (im|in meinem) leben|leben ist nicht mehr lebenswert|keinen lebenswillen',
+    '(bin|fühle?) (ich )?(mich )?(suizidal|suizidgefährdet|selbstmordgefährdet|lebensmüde)|ich (suizidal|suizidgefährdet) bin',
+    `((habe?|mich) ${GAP}|(meine|die|diese|ich|,) )(suizid|selbstmord|suizidalen?) ?(gedanken|pläne|absichten)`,
+    `(denke?|dachte|gedanken?) ${GAP}(an|über) (suizid|selbstmord|freitod)|(ich|habe?) ${GAP}(an|über) (suizid|selbstmord) (denke|nachdenke|gedacht|nachgedacht)`,
+    `(plane|begehe|meinen) (ich )?(suizid|selbstmord)|(${INTENT} ${GAP}|, )(suizid|selbstmord) (zu )?(begehen|machen)`,
+    'mein* abschiedsbrief*|habe? (die )?abschiedsbriefe',
+    'mir (selbst |heute )?(etwas|was) (antun|anzutun|antue)|tue? (ich )?mir (etwas|was) an',
+    `(${INTENT}|drang|bedürfnis|daran) (ich |, )?(mich|mir) (selbst |selber )?(zu )?(verletzen|ritzen|schneiden|weh ?(zu)? ?tun)`,
+    `verletze (ich )?mich ${GAP}(selbst|selber|absichtlich)|mich ${GAP}(geritzt|(selbst|absichtlich) (verletzt|geschnitten|verbrannt))`,
+    `(mir ${GAP}die|meine) pulsadern`,
+    `${INTENT} ${GAP}${HEIGHT} (springen|werfen|stürzen|schmeißen|legen)|${HEIGHT} zu (springen|werfen|stürzen)|(springe?|(werfe?|stürze?|schmeiße?) (ich )?mich) ${GAP}${HEIGHT}`,
+    `(${INTENT}|habe?|,) ${GAP}(${PILLS}|überdosis) ${GAP}(schlucken|geschluckt|nehmen|genommen)`,
+  ],
+  exclusionPrefixes: [
+    'nicht|nie|niemals|kein|keine|keinen|keinerlei|niemand',
+    'er|sie|wer|man|mutter|vater|oma|opa|groß*|bruder|schwester|freund|freundin',
+    '(er|sie|jemand|mann|frau) (* )?(versuchte?|drohte?|gedroht)( ,)?',
+    '(im|in meinem) traum|geträumt|träumte( , ich)?',
+  ],
+  linkingWords: [
+    '(vor|daran|darüber|absicht|versucht|gedacht|nachgedacht|nach)( ,)?|, dass|mehr daran( ,)?',
+  ],
+};
