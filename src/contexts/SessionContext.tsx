@@ -1,6 +1,7 @@
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { ApiClient } from '@/services/ApiClient';
+import { loadPreferences } from '@/storage/preferenceStorage';
 import { SESSION_TOKEN_KEY } from '@/storage/secureStoreKeys';
 import type { Account, ApiSchemas } from '@/types/api';
 import { createRequiredContext } from '@/utils/createRequiredContext';
@@ -26,8 +27,9 @@ export { useSession };
 type SessionProviderProps = PropsWithChildren<{ initialToken: string | null }>;
 
 export function SessionProvider({ initialToken, children }: SessionProviderProps): ReactNode {
-  const { apiUrl, crypto, secureStore } = useDependencies();
-  const { updatePreferences } = usePreferences();
+  const { apiUrl, crypto, preferenceStore, secureStore } = useDependencies();
+  const { preferences, updatePreferences } = usePreferences();
+  const { activeJournalId } = preferences;
   const [hasToken, setHasToken] = useState(initialToken !== null);
   const [api] = useState(() => new ApiClient(apiUrl, initialToken, () => setHasToken(false)));
 
@@ -36,14 +38,18 @@ export function SessionProvider({ initialToken, children }: SessionProviderProps
       api,
       hasToken,
       async startSession({ token, account }) {
+        // A response that arrives after a sign-out or another sign-in must not switch journals.
+        if ((await loadPreferences(preferenceStore)).activeJournalId !== activeJournalId) {
+          return;
+        }
         await secureStore.setItem(SESSION_TOKEN_KEY, token);
         api.setToken(token);
-        setHasToken(true);
         // The server returns the email normalized, so each spelling opens the same journal.
         await updatePreferences({
           account,
           activeJournalId: await crypto.hashSha256(account.email),
         });
+        setHasToken(true);
       },
       async endSession() {
         await updatePreferences({ account: null, activeJournalId: null });
@@ -54,7 +60,7 @@ export function SessionProvider({ initialToken, children }: SessionProviderProps
       storeAccount: (account) =>
         updatePreferences((current) => (current.account?.id === account.id ? { account } : {})),
     }),
-    [api, crypto, hasToken, secureStore, updatePreferences],
+    [activeJournalId, api, crypto, hasToken, preferenceStore, secureStore, updatePreferences],
   );
 
   return <SessionContext value={session}>{children}</SessionContext>;

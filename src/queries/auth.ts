@@ -7,7 +7,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useTranslation } from '@/i18n';
 import { ApiClient } from '@/services/ApiClient';
-import type { ApiSchemas } from '@/types/api';
+import type { ApiSchemas, Locale } from '@/types/api';
 
 type Credentials = Pick<ApiSchemas['VerifyRequest'], 'email' | 'code' | 'password'>;
 type SessionResponse = ApiSchemas['SessionResponse'];
@@ -52,5 +52,25 @@ export function useSignInMutation(): UseMutationResult<void, Error, SignInReques
         : session.account;
       await startSession({ token: session.token, account });
     },
+  });
+}
+
+export function useSetPasswordMutation(): UseMutationResult<
+  void,
+  Error,
+  ApiSchemas['SetPasswordRequest']
+> {
+  const { api, storeAccount } = useSession();
+  return useMutation({
+    scope: { id: 'account' },
+    mutationFn: async (request) => storeAccount(await api.setPassword(request)),
+  });
+}
+
+export function useUpdateLocaleMutation(): UseMutationResult<void, Error, Locale> {
+  const { api, storeAccount } = useSession();
+  return useMutation({
+    scope: { id: 'account' },
+    mutationFn: async (locale) => storeAccount(await api.updateAccount({ locale })),
   });
 }

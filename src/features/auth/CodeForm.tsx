@@ -10,7 +10,7 @@ import { ResendCodeButton } from './ResendCodeButton';
 import { SubmitButton } from './SubmitButton';
 import { useAuthForm } from './useAuthForm';
 
-interface CodeFormProps {
+export interface CodeFormProps {
   /** The address that a code has just been sent to. */
   email: string;
   onSubmit: (code: string) => Promise<void>;
@@ -19,8 +19,7 @@ interface CodeFormProps {
 /** Submits by itself when the last digit is entered. */
 export function CodeForm({ email, onSubmit }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
-  const form = useAuthForm<{ code: string }>({
-    defaultValues: { code: '' },
+  const form = useAuthForm({
     fieldErrors: { invalid_credentials: { name: 'code', messageKey: 'auth.errors.wrongCode' } },
     async onSubmit({ code }) {
       try {

@@ -1,25 +1,23 @@
 import type { ReactNode } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { FormField } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { isValidPassword, PASSWORD_LENGTH } from './credentials';
+import type { AuthForm } from './useAuthForm';
 
-interface CurrentPasswordFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
-  name: FieldPath<Values>;
+interface CurrentPasswordFieldProps {
+  control: AuthForm['control'];
   label: string;
   returnKeyType: 'go' | 'next';
   onSubmitEditing: () => void;
 }
 
-export function CurrentPasswordField<Values extends FieldValues>(
-  props: CurrentPasswordFieldProps<Values>,
-): ReactNode {
+export function CurrentPasswordField(props: CurrentPasswordFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <FormField
+      name="password"
       isSecret
       autoComplete="current-password"
       submitBehavior="submit"

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button, Sheet, ThemedText } from '@/components';
+import { Sheet, ThemedText } from '@/components';
 import { useAccount, useSession } from '@/contexts/SessionContext';
 import { useTranslation } from '@/i18n';
 
@@ -41,20 +41,16 @@ export function SignInSheet({ onClose }: { onClose: (hasToken: boolean) => void 
       {form.method === 'password' && (
         <CurrentPasswordField
           control={form.control}
-          name="password"
           label={t('auth.fields.password')}
           returnKeyType="go"
           onSubmitEditing={form.submitForm}
         />
       )}
-      <SubmitButton form={form} label={t(`auth.signIn.submit.${form.method}`)} />
-      {form.isCodeRateLimited && (
-        <Button
-          variant="secondary"
-          label={t('auth.code.useEarlier')}
-          onPress={() => setIsCodeSent(true)}
-        />
-      )}
+      <SubmitButton
+        form={form}
+        label={t(`auth.signIn.submit.${form.method}`)}
+        onSkipCodeRequest={form.skipRequest}
+      />
     </Sheet>
   );
 }

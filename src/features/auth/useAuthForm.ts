@@ -1,45 +1,51 @@
-import {
-  useForm,
-  type DefaultValues,
-  type FieldPath,
-  type FieldValues,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation, type TranslationKey } from '@/i18n';
 import { ApiError, type ApiErrorCode } from '@/services/ApiError';
 import { getErrorMessage } from '@/services/getErrorMessage';
 
-interface AuthFormOptions<Values extends FieldValues> {
-  defaultValues: DefaultValues<Values>;
-  onSubmit: (values: Values) => Promise<void>;
-  /** The API errors that concern one field. Any other error becomes `submitError`. */
-  fieldErrors: Partial<
-    Record<ApiErrorCode, { name: FieldPath<Values>; messageKey: TranslationKey }>
-  >;
+import { normalizeEmail, normalizePassword } from './credentials';
+
+const EMPTY_VALUES = { email: '', password: '', newPassword: '', repeatedPassword: '', code: '' };
+
+/** Each form renders, and so validates, only the fields that it needs. */
+type AuthFormValues = typeof EMPTY_VALUES;
+
+interface FieldError {
+  name: keyof AuthFormValues;
+  messageKey: TranslationKey;
 }
 
-export interface FormSubmission {
+interface AuthFormOptions {
+  initialEmail?: string;
+  /** Receives the normalized values, once each rendered field is valid. */
+  onSubmit: (values: AuthFormValues) => Promise<void>;
+  /** The API errors that concern one field. Any other error becomes `submitError`. */
+  fieldErrors: Partial<Record<ApiErrorCode, FieldError>>;
+}
+
+export interface AuthForm extends Pick<
+  UseFormReturn<AuthFormValues>,
+  'control' | 'getValues' | 'setValue' | 'setFocus'
+> {
   submitForm: () => void;
   isSubmitting: boolean;
   isOffline: boolean;
   submitError: string | undefined;
 }
 
-export type AuthForm<Values extends FieldValues> = FormSubmission &
-  Pick<UseFormReturn<Values>, 'control' | 'getValues' | 'setValue' | 'setFocus'>;
-
 /** A form that calls the server: it submits once at a time, and shows each failure inline. */
-export function useAuthForm<Values extends FieldValues>({
-  defaultValues,
+export function useAuthForm({
+  initialEmail = '',
   onSubmit,
   fieldErrors,
-}: AuthFormOptions<Values>): AuthForm<Values> {
+}: AuthFormOptions): AuthForm {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { control, getValues, setValue, setFocus, setError, handleSubmit, formState } =
-    useForm<Values>({ defaultValues });
+  const { control, getValues, setValue, setFocus, setError, handleSubmit, formState } = useForm({
+    defaultValues: { ...EMPTY_VALUES, email: initialEmail },
+  });
   const { isSubmitting, errors } = formState;
 
   function showFailure(error: unknown): void {
@@ -53,10 +59,28 @@ export function useAuthForm<Values extends FieldValues>({
 
   function submitForm(): void {
     if (!isSubmitting && !isOffline) {
-      void handleSubmit((values) => onSubmit(values).catch(showFailure))();
+      void handleSubmit((values) => onSubmit(normalizeValues(values)).catch(showFailure))();
     }
   }
 
-  const submission = { submitForm, isSubmitting, isOffline, submitError: errors.root?.message };
-  return { control, getValues, setValue, setFocus, ...submission };
+  const submitError = errors.root?.message;
+  return {
+    control,
+    getValues,
+    setValue,
+    setFocus,
+    submitForm,
+    isSubmitting,
+    isOffline,
+    submitError,
+  };
+}
+
+function normalizeValues(values: AuthFormValues): AuthFormValues {
+  return {
+    ...values,
+    email: normalizeEmail(values.email),
+    password: normalizePassword(values.password),
+    newPassword: normalizePassword(values.newPassword),
+  };
 }

@@ -4,7 +4,7 @@ import { useToasts } from '@/components';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useTranslation } from '@/i18n';
 
-type LegalPage = 'terms' | 'privacy' | 'crisis-protocol';
+export type LegalPage = 'terms' | 'privacy' | 'crisis-protocol';
 
 /** The returned function opens one of the server's pages in the browser, in the app's language. */
 export function useLegalPageOpener(): (page: LegalPage) => void {

@@ -1,18 +1,49 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState, ScrollContent, TabScreen } from '@/components';
+import { ActionRow, RowGroup, ScrollContent, TabScreen } from '@/components';
+import { JournalLocationRow } from '@/features/auth/JournalLocationRow';
+import { useSignOut } from '@/features/auth/useSignOut';
+import { CrisisRegionRow } from '@/features/safety/CrisisRegionRow';
+import { useCrisisSheet } from '@/features/safety/CrisisSheetProvider';
+import { AccountCard } from '@/features/settings/AccountCard';
+import { AiConsentRow } from '@/features/settings/AiConsentRow';
+import { LanguageRow } from '@/features/settings/LanguageRow';
+import { LegalPageRow } from '@/features/settings/LegalPageRow';
+import { PasswordRow } from '@/features/settings/PasswordRow';
+import { ThemeRow } from '@/features/settings/ThemeRow';
 import { useTranslation } from '@/i18n';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openCrisisSheet } = useCrisisSheet();
+  const signOut = useSignOut();
   return (
-    <TabScreen
-      title={t('common.tabs.Settings')}
-      subtitle={t('personas.child.description')}
-      tint="child"
-    >
+    <TabScreen title={t('common.tabs.Settings')} subtitle={t('settings.subtitle')} tint="child">
       <ScrollContent>
-        <EmptyState illustration="cloud" message={t('personas.child.name')} />
+        <AccountCard />
+        <RowGroup title={t('settings.groups.general')}>
+          <LanguageRow />
+          <ThemeRow />
+        </RowGroup>
+        <RowGroup title={t('settings.groups.privacy')}>
+          <PasswordRow />
+          <AiConsentRow />
+        </RowGroup>
+        <RowGroup title={t('settings.groups.journal')}>
+          <JournalLocationRow />
+        </RowGroup>
+        <RowGroup title={t('settings.groups.help')}>
+          <ActionRow icon="life-buoy" label={t('safety.crisisHelp')} onPress={openCrisisSheet} />
+          <CrisisRegionRow />
+          <LegalPageRow page="crisis-protocol" icon="compass" />
+        </RowGroup>
+        <RowGroup title={t('settings.groups.about')} footnote={t('auth.disclaimer')}>
+          <LegalPageRow page="terms" icon="file-text" />
+          <LegalPageRow page="privacy" icon="eye-off" />
+        </RowGroup>
+        <RowGroup title={t('settings.groups.account')}>
+          <ActionRow icon="log-out" label={t('auth.signOut.action')} onPress={signOut} />
+        </RowGroup>
       </ScrollContent>
     </TabScreen>
   );

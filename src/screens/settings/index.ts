@@ -1,4 +1,6 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { SettingsRoutes } from '@/navigation/routes/settings';
 
-export const settingsScreens: Partial<ScreenComponents<SettingsRoutes>> = {};
+import { PasswordScreen } from './PasswordScreen';
+
+export const settingsScreens: ScreenComponents<SettingsRoutes> = { Password: PasswordScreen };
