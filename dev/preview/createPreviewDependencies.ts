@@ -3,11 +3,15 @@ import type { AppDependencies } from '@/types/dependencies';
 import { localStorageStore } from './localStorageStore';
 import { deletePreviewDatabase, openPreviewDatabase } from './previewDatabase';
 import { webCrypto } from './webCrypto';
+import { FakeBiometrics } from '../fakes/FakeBiometrics';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
+import { FakeScreenCapture } from '../fakes/FakeScreenCapture';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8000';
 
-export type PreviewDependencies = AppDependencies;
+export interface PreviewDependencies extends AppDependencies {
+  biometrics: FakeBiometrics;
+}
 
 export function createPreviewDependencies(): PreviewDependencies {
   return {
@@ -19,6 +23,10 @@ export function createPreviewDependencies(): PreviewDependencies {
     preferenceStore: localStorageStore,
     secureStore: localStorageStore,
     crypto: webCrypto,
+    biometrics: new FakeBiometrics(localStorageStore, (message) =>
+      confirm(message) ? 'success' : 'failure',
+    ),
+    screenCapture: new FakeScreenCapture(),
     DateTimePicker: FakeDateTimePicker,
   };
 }

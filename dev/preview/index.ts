@@ -1,6 +1,7 @@
 import { registerApp } from '@/registerApp';
 
 import { createPreviewDependencies, type PreviewDependencies } from './createPreviewDependencies';
+import { addSampleJournal } from '../sampleJournal/addSampleJournal';
 
 declare global {
   /** Lets the browser console and Playwright change the state of the fakes. */
@@ -11,4 +12,4 @@ declare global {
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
 
 globalThis.previewDependencies = createPreviewDependencies();
-registerApp(previewDependencies);
+registerApp(addSampleJournal(previewDependencies));

@@ -31,6 +31,7 @@ export { ScrollContent } from './layout/ScrollContent';
 export { TabScreen } from './layout/TabScreen';
 export { MarkdownText } from './MarkdownText';
 export { ConfirmationDialog } from './overlays/ConfirmationDialog';
+export { DateTimeDialog } from './overlays/DateTimeDialog';
 export { Dialog } from './overlays/Dialog';
 export { DialogProvider, useDialogs } from './overlays/DialogProvider';
 export { Layer } from './overlays/Layer';

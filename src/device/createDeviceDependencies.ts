@@ -3,8 +3,10 @@ import { Storage } from 'expo-sqlite/kv-store';
 
 import type { AppDependencies } from '@/types/dependencies';
 
+import { deviceBiometrics } from './deviceBiometrics';
 import { deviceCrypto } from './deviceCrypto';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceScreenCapture } from './deviceScreenCapture';
 import { secureStore } from './secureStore';
 
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
@@ -16,6 +18,8 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     preferenceStore: Storage,
     secureStore,
     crypto: deviceCrypto,
+    biometrics: deviceBiometrics,
+    screenCapture: deviceScreenCapture,
     DateTimePicker: DeviceDateTimePicker,
   };
 }

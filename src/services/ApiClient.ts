@@ -6,7 +6,7 @@ import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 // Longer than the server's own timeout for the provider, so that its refund comes first.
-const AI_REQUEST_TIMEOUT_MS = 100_000;
+export const AI_REQUEST_TIMEOUT_MS = 100_000;
 
 /** One method per route. Every failure is thrown as an `ApiError`. */
 export class ApiClient {

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 
+import type { Biometrics } from './biometrics';
 import type { CryptoProvider } from './crypto';
 import type { SqlConnection } from './database';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { KeyValueStore } from './keyValueStore';
+import type { ScreenCapture } from './screenCapture';
 
 /** Everything that an entry point hands to `App`: the server's address and the native modules. */
 export interface AppDependencies {
@@ -14,5 +16,7 @@ export interface AppDependencies {
   preferenceStore: KeyValueStore;
   secureStore: KeyValueStore;
   crypto: CryptoProvider;
+  biometrics: Biometrics;
+  screenCapture: ScreenCapture;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -3,7 +3,9 @@ import path from 'node:path';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 import type { AppDependencies } from '@/types/dependencies';
+import { FakeBiometrics } from '@dev/fakes/FakeBiometrics';
 import { FakeDateTimePicker } from '@dev/fakes/FakeDateTimePicker';
+import { FakeScreenCapture } from '@dev/fakes/FakeScreenCapture';
 
 import { getTestApiUrl } from './devApi';
 import { nodeCrypto } from './nodeCrypto';
@@ -23,14 +25,17 @@ function createMemoryStore() {
 /** One simulated phone: real SQLite files and the real server, with fakes for the hardware. */
 export function createTestDependencies() {
   const databaseDirectory = createTemporaryDirectory();
+  const secureStore = createMemoryStore();
   const dependencies = {
     apiUrl: getTestApiUrl(),
     createWebSocket: (url: string) => new NodeWebSocket(url) as unknown as WebSocket,
     openDatabase: (fileName: string) => openNodeDatabase(path.join(databaseDirectory, fileName)),
     deleteDatabase: async (fileName: string) => rmSync(path.join(databaseDirectory, fileName)),
     preferenceStore: createMemoryStore(),
-    secureStore: createMemoryStore(),
+    secureStore,
     crypto: nodeCrypto,
+    biometrics: new FakeBiometrics(secureStore),
+    screenCapture: new FakeScreenCapture(),
     DateTimePicker: FakeDateTimePicker,
   } satisfies AppDependencies;
   return { ...dependencies, databaseDirectory };
