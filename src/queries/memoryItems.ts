@@ -1,6 +1,7 @@
 import {
   useMutation,
   useQueryClient,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -8,21 +9,48 @@ import {
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { deleteDraft } from '@/storage/draftRepository';
-import { getCurrentNarrative, insertMemoryItem } from '@/storage/memoryItemRepository';
+import {
+  deleteMemoryItems,
+  getCurrentNarrative,
+  getMemoryItem,
+  insertMemoryItem,
+  listMemoryItemsOfKind,
+  updateMemoryItem,
+} from '@/storage/memoryItemRepository';
 import type { DraftKey, MemoryItem, Stored } from '@/types/entities';
 import { getCurrentInstant } from '@/utils/dates';
 
-import { useDatabaseQuery } from './databaseQueries';
+import { useDatabaseQuery, usePagedDatabaseQuery } from './databaseQueries';
 
 export const MEMORY_ITEMS_KEY = ['memoryItems'];
 
+// The three kinds share one screen, so a long first page would bury the sections below it.
+const FIRST_PAGE_SIZE = 5;
+
 export type NewMemoryItem = Omit<MemoryItem, 'id' | 'isWithheld' | 'createdAt' | 'updatedAt'>;
+
+export function useMemoryItemsQuery(
+  kind: MemoryItem['kind'],
+): UseInfiniteQueryResult<Stored<MemoryItem>[]> {
+  return usePagedDatabaseQuery([...MEMORY_ITEMS_KEY, 'list', kind], (transaction, { cursor }) =>
+    listMemoryItemsOfKind(transaction, kind, {
+      cursor,
+      pageSize: cursor === null ? FIRST_PAGE_SIZE : undefined,
+    }),
+  );
+}
+
+export function useMemoryItemQuery(id: string): UseQueryResult<Stored<MemoryItem> | null> {
+  return useDatabaseQuery([...MEMORY_ITEMS_KEY, 'detail', id], (transaction) =>
+    getMemoryItem(transaction, id),
+  );
+}
 
 export function useCurrentNarrativeQuery(): UseQueryResult<Stored<MemoryItem> | null> {
   return useDatabaseQuery([...MEMORY_ITEMS_KEY, 'currentNarrative'], getCurrentNarrative);
 }
 
-function useMemoryItemsMutation<Variables>(
+export function useMemoryItemsMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<void>,
 ): UseMutationResult<void, Error, Variables> {
   const queryClient = useQueryClient();
@@ -54,5 +82,32 @@ export function useCreateMemoryItemMutation(): UseMutationResult<
         await deleteDraft(transaction, draftKey);
       }
     }),
+  );
+}
+
+export function useUpdateMemoryItemMutation(): UseMutationResult<
+  void,
+  Error,
+  Pick<MemoryItem, 'id' | 'kind' | 'text'>
+> {
+  const database = useDatabase();
+  return useMemoryItemsMutation((item) =>
+    database.runDeletion(async (transaction) => {
+      await updateMemoryItem(transaction, { ...item, updatedAt: getCurrentInstant() });
+      await deleteDraft(transaction, { kind: 'memoryItem', ownerId: item.id });
+    }),
+  );
+}
+
+export function useDeleteMemoryItemMutation(): UseMutationResult<
+  void,
+  Error,
+  { item: MemoryItem; shouldDeleteNarrative: boolean }
+> {
+  const database = useDatabase();
+  return useMemoryItemsMutation(({ item, shouldDeleteNarrative }) =>
+    database.runDeletion((transaction) =>
+      deleteMemoryItems(transaction, [item], { shouldDeleteNarrative }),
+    ),
   );
 }

@@ -75,6 +75,21 @@ export async function getCurrentNarrative(
   return page.items[0] ?? null;
 }
 
+export interface MemoryKindSummary {
+  kind: MemoryItem['kind'];
+  itemCount: number;
+  lastUpdatedAt: string;
+}
+
+/** Omits a kind that has no items. */
+export function summarizeMemoryKinds({ connection }: Transaction): Promise<MemoryKindSummary[]> {
+  return connection.getAllAsync(
+    `SELECT kind, COUNT(*) AS itemCount, MAX(updatedAt) AS lastUpdatedAt
+     FROM memoryItems GROUP BY kind`,
+    [],
+  );
+}
+
 export function listSourceMemoryItems(
   { connection }: Transaction,
   sourceId: string,
@@ -104,17 +119,21 @@ export async function clearMemoryItemSource(
   ]);
 }
 
+export async function deleteMemoryItemRow({ connection }: Transaction, id: string): Promise<void> {
+  await connection.runAsync('DELETE FROM memoryItems WHERE id = ?', [id]);
+}
+
 /** A narrative may retell a deleted theme or question, so it is either deleted too or withheld. */
 export async function deleteMemoryItems(
-  { connection }: Transaction,
+  transaction: Transaction,
   items: Pick<MemoryItem, 'id' | 'kind'>[],
   { shouldDeleteNarrative }: { shouldDeleteNarrative: boolean },
 ): Promise<void> {
   for (const { id } of items) {
-    await connection.runAsync('DELETE FROM memoryItems WHERE id = ?', [id]);
+    await deleteMemoryItemRow(transaction, id);
   }
   if (items.some(({ kind }) => kind !== 'narrative')) {
-    await connection.execAsync(
+    await transaction.connection.execAsync(
       shouldDeleteNarrative
         ? "DELETE FROM memoryItems WHERE kind = 'narrative'"
         : "UPDATE memoryItems SET isWithheld = 1 WHERE kind = 'narrative'",

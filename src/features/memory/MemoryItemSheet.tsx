@@ -15,7 +15,8 @@ import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface MemoryItemSheetProps {
   item: NewMemoryItem;
-  onClose: (isSaved: boolean) => void;
+  /** `savedItem` is null if the user cancels. */
+  onClose: (savedItem: NewMemoryItem | null) => void;
 }
 
 /** Lets the user change the text and kind of `item` before it is stored. */
@@ -32,15 +33,16 @@ export function MemoryItemSheet({ item, onClose }: MemoryItemSheetProps): ReactN
 
   const saveItem = useSingleFlight(
     handleSubmit(async (values) => {
-      if (await createMemoryItem({ ...item, ...values })) {
-        onClose(true);
+      const editedItem = { ...item, ...values };
+      if (await createMemoryItem(editedItem)) {
+        onClose(editedItem);
       }
     }),
   );
 
   async function closeSheet(): Promise<void> {
     if (getValues('text') === initialText || (await confirmDiscard())) {
-      onClose(false);
+      onClose(null);
     }
   }
 

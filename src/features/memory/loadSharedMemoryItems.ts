@@ -7,14 +7,10 @@ import type { MemoryItem, Stored } from '@/types/entities';
 import { MEMORY_KINDS } from './memoryKinds';
 import { selectMemoryItems } from './selectMemoryItems';
 
-/** Applies `selectMemoryItems` to the newest page of each kind. Empty while memory is off. */
+/** Applies `selectMemoryItems` to the newest page of each kind, even while memory is off. */
 export async function loadSelectedMemoryItems(
   transaction: Transaction,
 ): Promise<Stored<MemoryItem>[]> {
-  const { memoryEnabled } = await getUserSettings(transaction);
-  if (!memoryEnabled) {
-    return [];
-  }
   const candidates: Stored<MemoryItem>[] = [];
   for (const kind of MEMORY_KINDS) {
     const page = await listMemoryItemsOfKind(transaction, kind, { cursor: null });
@@ -23,13 +19,14 @@ export async function loadSelectedMemoryItems(
   return selectMemoryItems(candidates);
 }
 
-export function toRequestItem({ kind, text }: MemoryItem): ApiSchemas['MemoryItem'] {
-  return { kind, text };
-}
-
-/** Call it for each request and each retry, so that a deleted item is never sent. */
+/**
+ * The `memoryItems` of an AI request, empty while memory is off. Call it for each request and
+ * each retry, so that a deleted item is never sent.
+ */
 export async function loadSharedMemoryItems(
   transaction: Transaction,
 ): Promise<ApiSchemas['MemoryItem'][]> {
-  return (await loadSelectedMemoryItems(transaction)).map(toRequestItem);
+  const { memoryEnabled } = await getUserSettings(transaction);
+  const items = memoryEnabled ? await loadSelectedMemoryItems(transaction) : [];
+  return items.map(({ kind, text }) => ({ kind, text }));
 }

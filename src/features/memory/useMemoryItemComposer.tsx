@@ -38,10 +38,10 @@ export function useMemoryItemComposer(): (source: MemorySource) => Promise<void>
   return useSingleFlight(async ({ text, sourceType, sourceId }: MemorySource) => {
     try {
       if (await ensureMemoryEnabled()) {
-        await showDialog<boolean>((close) => (
+        await showDialog((close) => (
           <MemoryItemSheet
             item={{ text, sourceType, sourceId, kind: 'theme', isAiGenerated: false }}
-            onClose={close}
+            onClose={() => close()}
           />
         ));
       }

@@ -1,19 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ScrollContent, TabScreen } from '@/components';
+import { EmptyState, IconButton, QueryBoundary, ScrollContent, TabScreen } from '@/components';
+import { MemorySections } from '@/features/memory/MemorySections';
+import { MemoryToggle } from '@/features/memory/MemoryToggle';
+import { useMemoryOverviewQuery } from '@/features/memory/useMemoryOverviewQuery';
 import { useTranslation } from '@/i18n';
+import { useUserSettingsQuery } from '@/queries/userSettings';
 
 export function ReflectionScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const settingsQuery = useUserSettingsQuery();
+  const overviewQuery = useMemoryOverviewQuery();
+  const hasItems = Boolean(overviewQuery.data?.kindSummaries.length);
+  const addAction = settingsQuery.data?.memoryEnabled
+    ? {
+        label: t('memory.add'),
+        icon: 'plus' as const,
+        onPress: () => navigation.navigate('MemoryEditor'),
+      }
+    : undefined;
+
   return (
     <TabScreen
       title={t('common.tabs.Reflection')}
-      subtitle={t('personas.wise.description')}
+      subtitle={t('memory.subtitle')}
       tint="wise"
+      actions={
+        <IconButton
+          icon="search"
+          accessibilityLabel={t('common.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
+      primaryAction={hasItems ? addAction : undefined}
     >
-      <ScrollContent>
-        <EmptyState illustration="constellation" message={t('personas.wise.name')} />
-      </ScrollContent>
+      <QueryBoundary query={settingsQuery}>
+        {({ memoryEnabled }) => (
+          <QueryBoundary query={overviewQuery}>
+            {(overview) =>
+              hasItems ? (
+                <MemorySections overview={overview} isMemoryEnabled={memoryEnabled} />
+              ) : (
+                <ScrollContent>
+                  <MemoryToggle isMemoryEnabled={memoryEnabled} />
+                  <EmptyState
+                    illustration="constellation"
+                    message={t('memory.empty')}
+                    action={addAction}
+                  />
+                </ScrollContent>
+              )
+            }
+          </QueryBoundary>
+        )}
+      </QueryBoundary>
     </TabScreen>
   );
 }

@@ -1,4 +1,10 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { MemoryRoutes } from '@/navigation/routes/memory';
 
-export const memoryScreens: Partial<ScreenComponents<MemoryRoutes>> = {};
+import { MemoryEditorScreen } from './MemoryEditorScreen';
+import { MemorySuggestionsScreen } from './MemorySuggestionsScreen';
+
+export const memoryScreens: ScreenComponents<MemoryRoutes> = {
+  MemoryEditor: MemoryEditorScreen,
+  MemorySuggestions: MemorySuggestionsScreen,
+};

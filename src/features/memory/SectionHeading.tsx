@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, ThemedText, type IconName } from '@/components';
+import { spacing, useTheme } from '@/theme';
+
+interface SectionHeadingProps {
+  icon: IconName;
+  title: string;
+  itemCount?: number;
+}
+
+export function SectionHeading({ icon, title, itemCount = 0 }: SectionHeadingProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={16} color="accent" />
+      <ThemedText role="heading" variant="bodyStrong" style={styles.title}>
+        {title}
+      </ThemedText>
+      <View style={[styles.rule, { backgroundColor: colors.border }]} />
+      {itemCount > 1 && (
+        <ThemedText variant="label" color="textSecondary">
+          {itemCount}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  title: { flexShrink: 1 },
+  rule: { flexGrow: 1, height: 1 },
+});

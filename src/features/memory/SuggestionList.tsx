@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+
+import { EmptyState, LoadingState, ThemedText } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { NewMemoryItem } from '@/queries/memoryItems';
+import { hasErrorCode } from '@/services/ApiError';
+import { getErrorMessage } from '@/services/getErrorMessage';
+
+import { SuggestionCard } from './SuggestionCard';
+import { useSuggestionsRequest } from './useSuggestionsRequest';
+
+export function SuggestionList({ conversationId }: { conversationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { candidates, error, retryRequest } = useSuggestionsRequest(conversationId);
+  const [dismissedCandidates, setDismissedCandidates] = useState<NewMemoryItem[]>([]);
+
+  if (hasErrorCode(error, 'fair_use_limit_reached')) {
+    return <EmptyState illustration="moon" message={t('memory.suggestions.limitReached')} />;
+  }
+  if (error) {
+    return (
+      <EmptyState
+        illustration="cloud"
+        message={getErrorMessage(error, t)}
+        action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: retryRequest }}
+      />
+    );
+  }
+  if (!candidates) {
+    return (
+      <>
+        <EmptyState illustration="constellation" message={t('memory.suggestions.loading')} />
+        <LoadingState />
+      </>
+    );
+  }
+
+  const visibleCandidates = candidates.filter(
+    (candidate) => !dismissedCandidates.includes(candidate),
+  );
+  if (visibleCandidates.length === 0) {
+    const messageKey = candidates.length === 0 ? 'empty' : 'allDismissed';
+    return (
+      <EmptyState illustration="constellation" message={t(`memory.suggestions.${messageKey}`)} />
+    );
+  }
+  return (
+    <>
+      <ThemedText color="textSecondary">{t('memory.suggestions.introduction')}</ThemedText>
+      {visibleCandidates.map((candidate) => (
+        <SuggestionCard
+          key={`${candidate.kind}:${candidate.text}`}
+          candidate={candidate}
+          onDismiss={() => setDismissedCandidates((dismissed) => [...dismissed, candidate])}
+        />
+      ))}
+    </>
+  );
+}
