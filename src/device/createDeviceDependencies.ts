@@ -3,11 +3,13 @@ import { Storage } from 'expo-sqlite/kv-store';
 
 import type { AppDependencies } from '@/types/dependencies';
 
+import { createStoreBilling } from './createStoreBilling';
 import { deviceBiometrics } from './deviceBiometrics';
 import { deviceCrypto } from './deviceCrypto';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceScreenCapture } from './deviceScreenCapture';
 import { secureStore } from './secureStore';
+import { loadStoreBillingModule } from '../../modules/store-billing';
 
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
   return {
@@ -18,6 +20,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     preferenceStore: Storage,
     secureStore,
     crypto: deviceCrypto,
+    billing: createStoreBilling(loadStoreBillingModule()),
     biometrics: deviceBiometrics,
     screenCapture: deviceScreenCapture,
     DateTimePicker: DeviceDateTimePicker,

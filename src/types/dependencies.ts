@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { CryptoProvider } from './crypto';
 import type { SqlConnection } from './database';
@@ -16,6 +17,7 @@ export interface AppDependencies {
   preferenceStore: KeyValueStore;
   secureStore: KeyValueStore;
   crypto: CryptoProvider;
+  billing: Billing;
   biometrics: Biometrics;
   screenCapture: ScreenCapture;
   DateTimePicker: ComponentType<DateTimePickerProps>;

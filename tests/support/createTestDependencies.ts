@@ -3,6 +3,7 @@ import path from 'node:path';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 import type { AppDependencies } from '@/types/dependencies';
+import { FakeBilling } from '@dev/fakes/FakeBilling';
 import { FakeBiometrics } from '@dev/fakes/FakeBiometrics';
 import { FakeDateTimePicker } from '@dev/fakes/FakeDateTimePicker';
 import { FakeScreenCapture } from '@dev/fakes/FakeScreenCapture';
@@ -34,6 +35,7 @@ export function createTestDependencies() {
     preferenceStore: createMemoryStore(),
     secureStore,
     crypto: nodeCrypto,
+    billing: new FakeBilling(getTestApiUrl(), secureStore),
     biometrics: new FakeBiometrics(secureStore),
     screenCapture: new FakeScreenCapture(),
     DateTimePicker: FakeDateTimePicker,
