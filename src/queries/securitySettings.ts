@@ -22,6 +22,15 @@ export function useSecuritySettingsQuery(): UseQueryResult<SecuritySettings> {
   return useDatabaseQuery(SECURITY_SETTINGS_KEY, getSecuritySettings);
 }
 
+/** For components below `LockGate`, which renders nothing until the settings have loaded. */
+export function useSecuritySettings(): SecuritySettings {
+  const { data } = useSecuritySettingsQuery();
+  if (data === undefined) {
+    throw new Error('useSecuritySettings was called outside LockGate.');
+  }
+  return data;
+}
+
 /** A change to the lock or the encryption. Such changes run one at a time. */
 export function useSecurityMutation<Result, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
@@ -42,4 +51,10 @@ export function useStorePasswordHashMutation(): UseMutationResult<void, Error, s
     const record = await hashPassword(crypto, password);
     await database.runTransaction((transaction) => savePasswordRecord(transaction, record));
   });
+}
+
+/** Its result is whether the vacuum succeeded. */
+export function useVacuumMutation(): UseMutationResult<boolean, Error, void> {
+  const database = useDatabase();
+  return useSecurityMutation(() => database.attemptVacuum());
 }

@@ -1,5 +1,6 @@
 import type { AppDependencies } from '@/types/dependencies';
 
+import { removeKeyCopies } from './keyCopies';
 import { getDatabaseFileName } from './openJournalDatabase';
 
 /** Removes everything on the phone that belongs to one journal. Its database must be closed. */
@@ -7,5 +8,6 @@ export async function deleteJournalData(
   dependencies: AppDependencies,
   journalId: string,
 ): Promise<void> {
+  await removeKeyCopies(dependencies, journalId);
   await dependencies.deleteDatabase(getDatabaseFileName(journalId));
 }

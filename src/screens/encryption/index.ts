@@ -1,4 +1,10 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { EncryptionRoutes } from '@/navigation/routes/encryption';
 
-export const encryptionScreens: Partial<ScreenComponents<EncryptionRoutes>> = {};
+import { EncryptionScreen } from './EncryptionScreen';
+import { NewPassphraseScreen } from './NewPassphraseScreen';
+
+export const encryptionScreens: ScreenComponents<EncryptionRoutes> = {
+  Encryption: EncryptionScreen,
+  NewPassphrase: NewPassphraseScreen,
+};

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ActionRow, RowGroup, useDialogs } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { KeyRecord } from '@/storage/journalKey';
+
+import { RekeyDialog } from './RekeyDialog';
+import { usePassphrasePrompt } from './usePassphrasePrompt';
+
+interface PassphraseActionsProps {
+  keyRecord: KeyRecord;
+  /** True if the lock is on and has no account password to fall back to. */
+  isOnlyLockFallback: boolean;
+}
+
+/** The rows that change the passphrase and turn encryption off. */
+export function PassphraseActions({
+  keyRecord,
+  isOnlyLockFallback,
+}: PassphraseActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showDialog } = useDialogs();
+  const requestPassphrase = usePassphrasePrompt();
+
+  async function changePassphrase(): Promise<void> {
+    const key = await requestPassphrase(keyRecord, {
+      title: t('encryption.change.action'),
+      message: t('encryption.change.confirmMessage'),
+      submitLabel: t('common.continue'),
+    });
+    if (key) {
+      navigation.navigate('NewPassphrase', { action: 'change' });
+    }
+  }
+
+  async function disableEncryption(): Promise<void> {
+    const key = await requestPassphrase(keyRecord, {
+      title: t('encryption.disable.confirmTitle'),
+      message: t('encryption.disable.confirmMessage'),
+      warning: isOnlyLockFallback ? t('encryption.disable.lockWarning') : undefined,
+      submitLabel: t('encryption.disable.submit'),
+      isDestructive: true,
+    });
+    if (key) {
+      await showDialog<boolean>((close) => (
+        <RekeyDialog action="disable" nextPassphrase={null} onClose={close} />
+      ));
+    }
+  }
+
+  return (
+    <RowGroup footnote={t('encryption.on.footnote')}>
+      <ActionRow icon="key" label={t('encryption.change.action')} onPress={changePassphrase} />
+      <ActionRow
+        isDestructive
+        icon="shield-off"
+        label={t('encryption.disable.action')}
+        onPress={disableEncryption}
+      />
+    </RowGroup>
+  );
+}

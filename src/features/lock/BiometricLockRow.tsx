@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { ToggleRow, useToasts } from '@/components';
+import { useTranslation } from '@/i18n';
+import { useSecuritySettings } from '@/queries/securitySettings';
+
+import { useLockAuthentication } from './useLockAuthentication';
+import { useDisableLockMutation } from './useLockMutations';
+import { useLockSetup } from './useLockSetup';
+
+export function BiometricLockRow(): ReactNode {
+  const { t } = useTranslation();
+  const { showError } = useToasts();
+  const { biometricLock } = useSecuritySettings();
+  const setUpLock = useLockSetup();
+  const authenticateUser = useLockAuthentication();
+  const disableLockMutation = useDisableLockMutation();
+
+  const toggleMutation = useMutation({
+    mutationFn: async (isEnabled: boolean) => {
+      if (isEnabled) {
+        await setUpLock();
+      } else if (await authenticateUser()) {
+        await disableLockMutation.mutateAsync();
+      }
+    },
+    onError: showError,
+  });
+
+  return (
+    <ToggleRow
+      role="switch"
+      icon="lock"
+      label={t('lock.row.label')}
+      description={t('lock.row.description')}
+      isChecked={biometricLock}
+      disabled={toggleMutation.isPending}
+      onChange={toggleMutation.mutate}
+    />
+  );
+}

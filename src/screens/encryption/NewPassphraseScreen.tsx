@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Screen, ScrollContent } from '@/components';
+import { EncryptionHeader } from '@/features/encryption/EncryptionHeader';
+import { NewPassphraseForm } from '@/features/encryption/NewPassphraseForm';
+import { useTranslation } from '@/i18n';
+import type { RouteProps } from '@/navigation/routes';
+
+export function NewPassphraseScreen({ navigation, route }: RouteProps<'NewPassphrase'>): ReactNode {
+  const { t } = useTranslation();
+  const { action } = route.params;
+  return (
+    <Screen onBack={navigation.goBack}>
+      <ScrollContent>
+        <EncryptionHeader
+          title={t(`encryption.${action}.title`)}
+          message={t('encryption.form.message')}
+        />
+        <NewPassphraseForm action={action} onSuccess={navigation.goBack} />
+      </ScrollContent>
+    </Screen>
+  );
+}
