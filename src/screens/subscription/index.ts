@@ -1,4 +1,6 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { SubscriptionRoutes } from '@/navigation/routes/subscription';
 
-export const subscriptionScreens: Partial<ScreenComponents<SubscriptionRoutes>> = {};
+import { PaywallScreen } from './PaywallScreen';
+
+export const subscriptionScreens: ScreenComponents<SubscriptionRoutes> = { Paywall: PaywallScreen };
