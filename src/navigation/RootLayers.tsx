@@ -2,34 +2,53 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { LockGate } from '@/features/lock/LockGate';
+import { PrivacyOverlay } from '@/features/lock/PrivacyOverlay';
 import { CrisisSheetProvider } from '@/features/safety/CrisisSheetProvider';
 import { useTheme } from '@/theme';
 
 import { DatabaseProvider } from './DatabaseProvider';
+import { FirstRunLayer } from './FirstRunLayer';
 import { NavigationLayer } from './NavigationLayer';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
-/** Each provider draws its layer above its children, so the nesting is the stacking order. */
+/**
+ * Each wrapper draws above its children. From bottom to top: navigator, dialogs and toasts,
+ * Unlock, crisis sheet, privacy overlay.
+ */
 export function RootLayers(): ReactNode {
-  const { activeJournalId } = usePreferences().preferences;
   const { colorScheme } = useTheme();
   return (
     <>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <CrisisSheetProvider>
-        {activeJournalId === null ? (
-          <NavigationLayer>
-            <SignedOutNavigator />
-          </NavigationLayer>
-        ) : (
-          <DatabaseProvider key={activeJournalId} journalId={activeJournalId}>
-            <NavigationLayer>
-              <SignedInNavigator />
-            </NavigationLayer>
-          </DatabaseProvider>
-        )}
+        <SessionLayers />
       </CrisisSheetProvider>
+      <PrivacyOverlay />
     </>
+  );
+}
+
+function SessionLayers(): ReactNode {
+  const { activeJournalId, locale } = usePreferences().preferences;
+  if (activeJournalId === null) {
+    return (
+      <NavigationLayer>
+        <SignedOutNavigator />
+      </NavigationLayer>
+    );
+  }
+  if (locale === null) {
+    return <FirstRunLayer />;
+  }
+  return (
+    <DatabaseProvider key={activeJournalId} journalId={activeJournalId}>
+      <LockGate>
+        <NavigationLayer>
+          <SignedInNavigator />
+        </NavigationLayer>
+      </LockGate>
+    </DatabaseProvider>
   );
 }

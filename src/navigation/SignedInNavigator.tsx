@@ -1,8 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactNode } from 'react';
 
+import { useLocaleSync } from '@/features/auth/useLocaleSync';
 import { associationTestScreens } from '@/screens/associationTest';
-import { authScreens } from '@/screens/auth';
 import { backupScreens } from '@/screens/backup';
 import { dialogueScreens } from '@/screens/dialogue';
 import { dreamScreens } from '@/screens/dreams';
@@ -19,7 +19,6 @@ const Stack = createStackNavigator();
 
 const PUSHED_SCREENS = {
   ...associationTestScreens,
-  ...authScreens,
   ...backupScreens,
   ...dialogueScreens,
   ...dreamScreens,
@@ -31,6 +30,7 @@ const PUSHED_SCREENS = {
 };
 
 export function SignedInNavigator(): ReactNode {
+  useLocaleSync();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Home" component={HomeTabs} />

@@ -3,7 +3,6 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
 import type { AssociationTestRoutes } from './associationTest';
-import type { AuthRoutes } from './auth';
 import type { BackupRoutes } from './backup';
 import type { DialogueRoutes } from './dialogue';
 import type { DreamRoutes } from './dreams';
@@ -22,7 +21,6 @@ export type TabRoutes = Record<TabName, undefined>;
 export type RootRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
 } & AssociationTestRoutes &
-  AuthRoutes &
   BackupRoutes &
   DialogueRoutes &
   DreamRoutes &

@@ -1,4 +1,0 @@
-export type AuthRoutes = {
-  AiConsent: undefined;
-  Reauthentication: undefined;
-};
