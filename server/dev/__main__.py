@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import errno
 import signal
 from contextlib import ExitStack
 
@@ -48,5 +49,15 @@ async def serve_until_signal(arguments: argparse.Namespace) -> None:
             await stop_event.wait()
 
 
+def main() -> None:
+    arguments = parse_arguments()
+    try:
+        asyncio.run(serve_until_signal(arguments))
+    except OSError as error:
+        if error.errno == errno.EADDRINUSE:
+            raise SystemExit(f"Port {arguments.port} is in use by another process.") from None
+        raise
+
+
 if __name__ == "__main__":
-    asyncio.run(serve_until_signal(parse_arguments()))
+    main()

@@ -12,14 +12,6 @@ from app.core.schemas import MAX_BODY_BYTES
 
 
 class EmbeddedServer(uvicorn.Server):
-    def __init__(self, config: uvicorn.Config) -> None:
-        super().__init__(config)
-        self.listening = asyncio.Event()
-
-    async def startup(self, sockets: list[socket.socket] | None = None) -> None:
-        await super().startup(sockets)
-        self.listening.set()
-
     @contextmanager
     def capture_signals(self) -> Generator[None, None, None]:
         """Leave signals to the caller, which runs several servers in one process."""
@@ -31,8 +23,6 @@ async def serve_app(app: ASGIApp, host: str = "127.0.0.1", port: int = 0) -> Asy
     """Yield the base URL of `app`. The caller runs the app's lifespan, if it has one."""
     config = uvicorn.Config(
         app,
-        host,
-        port,
         lifespan="off",
         log_config=None,
         timeout_graceful_shutdown=1,
@@ -40,10 +30,12 @@ async def serve_app(app: ASGIApp, host: str = "127.0.0.1", port: int = 0) -> Asy
         ws_per_message_deflate=False,
     )
     server = EmbeddedServer(config)
-    task = asyncio.create_task(server.serve())
-    await server.listening.wait()
-    try:
-        yield f"http://{host}:{server.servers[0].sockets[0].getsockname()[1]}"
-    finally:
-        server.should_exit = True
-        await task
+    with socket.create_server((host, port)) as listener:
+        # asyncio sets this only on sockets that it creates. Without it, responses wait 40 ms.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        task = asyncio.create_task(server.serve([listener]))
+        try:
+            yield f"http://{host}:{listener.getsockname()[1]}"
+        finally:
+            server.should_exit = True
+            await task

@@ -101,5 +101,5 @@ async def send_code(
     text = CODE_EMAIL_TEXTS[locale]
     footer = text.footer.format(minutes=CODE_LIFETIME_MINUTES)
     body = f"{text.instructions[purpose]}\n\n{code}\n\n{footer}\n"
-    message = build_email(context.settings, email, text.subjects[purpose], body)
+    message = build_email(context.settings.smtp_sender, email, text.subjects[purpose], body)
     background_tasks.add_task(send_email, connection, message)

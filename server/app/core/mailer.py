@@ -39,8 +39,8 @@ async def open_smtp_connection(settings: Settings) -> SMTP:
     return connection
 
 
-def build_email(settings: Settings, recipient: str, subject: str, body: str) -> EmailMessage:
-    sender = Address("Umbral", addr_spec=settings.smtp_sender)
+def build_email(sender_email: str, recipient: str, subject: str, body: str) -> EmailMessage:
+    sender = Address("Umbral", addr_spec=sender_email)
     message = EmailMessage()
     message["From"] = sender
     # With the domain in Punycode, only a non-ASCII local part needs the SMTPUTF8 extension.

@@ -1,5 +1,12 @@
 import pytest
+from aiosmtplib.email import extract_recipients
+from hypothesis import given, reject
+from hypothesis import settings as hypothesis_settings
+from hypothesis import strategies as st
+from pydantic import TypeAdapter, ValidationError
 
+from app.auth.fields import Email
+from app.core.mailer import build_email
 from tests.support.ai_requests import get_error
 from tests.support.auth_requests import EMAIL, post_code_request
 from tests.support.tables import read_all_rows
@@ -46,7 +53,8 @@ async def test_email_goes_to_the_normalized_address(client, smtp_sink, email, re
         "ana@example.com, ben@example.com",
         "ana@example.com\r\nBcc: ben@example.com",
         "=?utf-8?q?ben?=@example.com",
-        f"{'a' * 300}@example.com",
+        pytest.param(f"{'a' * 300}@example.com", id="too long"),
+        pytest.param(f"{'Ⱥ' * 110}@example.com", id="too long in lowercase"),
     ],
 )
 async def test_invalid_address_is_rejected(client, email):
@@ -79,3 +87,16 @@ async def test_database_holds_neither_the_code_nor_the_address(context, request_
     values = {str(value) for rows in tables.values() for row in rows for value in row.values()}
     assert set(tables) == {"email_codes", "email_counters"}
     assert values.isdisjoint({code, EMAIL})
+
+
+@hypothesis_settings(derandomize=True, deadline=None, database=None, max_examples=200)
+@given(local_part=st.text("aZ9.+-_'=?!%/{|жÉ", min_size=1, max_size=64))
+def test_accepted_address_is_the_only_recipient_in_the_header(local_part):
+    try:
+        email = TypeAdapter(Email).validate_python(f"{local_part}@example.com")
+    except ValidationError:
+        reject()
+
+    message = build_email("umbral@example.com", email, "Subject", "Body")
+
+    assert extract_recipients(message) == [email]
