@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn app.main:app`."""
 
+import gc
 import logging
 
 from uvicorn.config import STARTUP_FAILURE
@@ -18,3 +19,7 @@ except SystemExit as configuration_error:
     logging.critical("%s", configuration_error)
     # uvicorn restarts a worker that exits with any other status, without a limit.
     raise SystemExit(STARTUP_FAILURE) from None
+
+# Garbage collection pauses every open stream, so it skips startup objects and runs less often.
+gc.freeze()
+gc.set_threshold(20_000)
