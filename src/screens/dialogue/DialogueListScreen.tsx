@@ -1,19 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ScrollContent, TabScreen } from '@/components';
+import { EmptyState, IconButton, PagedList, TabScreen } from '@/components';
+import type { ButtonAction } from '@/components/controls/Button';
+import { ConversationCard } from '@/features/dialogue/ConversationCard';
 import { useTranslation } from '@/i18n';
+import { useConversationsQuery } from '@/queries/conversations';
 
 export function DialogueListScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useConversationsQuery();
+  const latestActive = query.data?.find(({ status, hasReply }) => status === 'active' && hasReply);
+  const newAction: ButtonAction = {
+    icon: 'plus',
+    label: t('dialogue.newConversation'),
+    onPress: () => navigation.navigate('PersonaPicker'),
+  };
   return (
     <TabScreen
       title={t('common.tabs.DialogueList')}
-      subtitle={t('personas.shadow.description')}
+      subtitle={t('dialogue.list.subtitle')}
       tint="shadow"
+      actions={
+        <IconButton
+          icon="search"
+          accessibilityLabel={t('common.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
+      primaryAction={query.data?.length ? newAction : undefined}
     >
-      <ScrollContent>
-        <EmptyState illustration="voices" message={t('personas.shadow.name')} />
-      </ScrollContent>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => (
+          <ConversationCard conversation={item} canOfferReflection={item === latestActive} />
+        )}
+        ListEmptyComponent={
+          <EmptyState illustration="voices" message={t('dialogue.list.empty')} action={newAction} />
+        }
+      />
     </TabScreen>
   );
 }

@@ -1,4 +1,10 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { DialogueRoutes } from '@/navigation/routes/dialogue';
 
-export const dialogueScreens: Partial<ScreenComponents<DialogueRoutes>> = {};
+import { ConversationScreen } from './ConversationScreen';
+import { PersonaPickerScreen } from './PersonaPickerScreen';
+
+export const dialogueScreens: ScreenComponents<DialogueRoutes> = {
+  PersonaPicker: PersonaPickerScreen,
+  Conversation: ConversationScreen,
+};

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, ThemedText } from '@/components';
+import { CrisisLink } from '@/features/safety/CrisisLink';
+import { useReportAiText } from '@/features/safety/useReportAiText';
+import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
+import type { Message, PersonaId } from '@/types/entities';
+
+import { RememberButton } from './RememberButton';
+import { ReplyHeader } from './ReplyHeader';
+
+interface PersonaReplyProps {
+  message: Message;
+  personaId: PersonaId;
+}
+
+export function PersonaReply({ message, personaId }: PersonaReplyProps): ReactNode {
+  const { t } = useTranslation();
+  const reportAiText = useReportAiText();
+  return (
+    <View>
+      <ReplyHeader personaId={personaId} />
+      <ThemedText selectable variant="reading">
+        {message.body}
+      </ThemedText>
+      <View style={styles.actions}>
+        <RememberButton message={message} />
+        <IconButton
+          icon="flag"
+          variant="text"
+          iconColor="textSecondary"
+          accessibilityLabel={t('safety.report.action')}
+          onPress={() => reportAiText({ kind: 'reply', text: message.body })}
+        />
+        {message.safetyFlag && <CrisisLink />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginLeft: -spacing.md,
+  },
+});

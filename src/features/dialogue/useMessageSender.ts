@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useToasts } from '@/components';
+import { useDatabase } from '@/contexts/DatabaseContext';
+import { useDependencies } from '@/contexts/DependenciesContext';
+import { useAccount } from '@/contexts/SessionContext';
+import { useAiAccess } from '@/features/auth/useAiAccess';
+import { containsCrisisLanguage } from '@/features/safety/containsCrisisLanguage';
+import { useCrisisSignal } from '@/features/safety/useCrisisSignal';
+import { usePlan } from '@/features/subscription/usePlan';
+import { useTranslation } from '@/i18n';
+import { useFlagMessageMutation } from '@/queries/messages';
+import {
+  moveMessageToEnd,
+  storeUserMessage,
+  type OutgoingMessage,
+} from '@/storage/conversationChanges';
+import type { Conversation, Message } from '@/types/entities';
+import { countCodePoints } from '@/utils/codePoints';
+
+import { findSendRestriction, type SendRestriction } from './findSendRestriction';
+import { getPaywallReason } from './getPaywallReason';
+import { isStopCommand } from './isStopCommand';
+import { findPendingReply } from './pendingReplies';
+import { useConversationEnd } from './useConversationEnd';
+import { useGuardedAction } from './useGuardedAction';
+import { useReplyRequest } from './useReplyRequest';
+
+export interface MessageSender {
+  /** Calls `clearDraft` only for a stop command, or once `body` is stored as a message. */
+  sendMessage(body: string, clearDraft: () => void): void;
+  retryMessage(message: Message): void;
+}
+
+/** `restoreDraft` receives a stored message for which the server then returned 402. */
+export function useMessageSender(
+  conversation: Conversation,
+  restoreDraft: (message: Message) => void,
+): MessageSender {
+  const { t, locale } = useTranslation();
+  const { crypto } = useDependencies();
+  const { showError, showErrorMessage } = useToasts();
+  const { hasCrisisSignalToday, reportCrisisSignal } = useCrisisSignal();
+  const { mutateAsync: flagMessage } = useFlagMessageMutation();
+  const navigation = useNavigation();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const plan = usePlan();
+  const premiumLimits = useAccount().limits.premium;
+  const requestAiAccess = useAiAccess();
+  const endConversation = useConversationEnd(conversation.id);
+  // One guard for sending and retrying, so that only one reply can be pending.
+  const runAction = useGuardedAction((action: () => Promise<void>) => action());
+
+  function showRestriction(message: OutgoingMessage, restriction: SendRestriction): void {
+    const reason = getPaywallReason(restriction, countCodePoints(message.body), premiumLimits);
+    const hasCrisisSignal = message.safetyFlag || hasCrisisSignalToday;
+    if (reason && !hasCrisisSignal && navigation.isFocused()) {
+      navigation.navigate('Paywall', { reason });
+    } else {
+      showErrorMessage(t('dialogue.composer.notSent'));
+    }
+  }
+
+  const requestReply = useReplyRequest(conversation, {
+    onSafetyFlag(message) {
+      // On a user's message, safetyFlag records that the crisis sheet has opened for it.
+      if (!message.safetyFlag) {
+        reportCrisisSignal();
+        flagMessage(message.id).catch(showError);
+      }
+    },
+    onRestriction(message, restriction) {
+      restoreDraft(message);
+      showRestriction(message, restriction);
+    },
+  });
+
+  /** Resolves with false once the user has been told why `message` cannot be sent now. */
+  async function checkCanSend(message: OutgoingMessage): Promise<boolean> {
+    if (findPendingReply(queryClient, conversation.id)) {
+      showErrorMessage(t('dialogue.composer.replyPending'));
+      return false;
+    }
+    const length = countCodePoints(message.body);
+    const restriction = findSendRestriction(plan, conversation.personaId, length);
+    if (restriction) {
+      showRestriction(message, restriction);
+      return false;
+    }
+    return requestAiAccess();
+  }
+
+  async function sendMessage(body: string, clearDraft: () => void): Promise<void> {
+    if (isStopCommand(body, locale)) {
+      clearDraft();
+      return endConversation();
+    }
+    // Before every check that can refuse the message, so that none of them can block help.
+    const safetyFlag = containsCrisisLanguage(body);
+    if (safetyFlag) {
+      reportCrisisSignal();
+    }
+    const message = { id: crypto.createUuid(), conversationId: conversation.id, body, safetyFlag };
+    if (await checkCanSend(message)) {
+      requestReply(
+        await database.runTransaction((transaction) => storeUserMessage(transaction, message)),
+      );
+      clearDraft();
+    }
+  }
+
+  async function retryMessage(message: Message): Promise<void> {
+    if (await checkCanSend(message)) {
+      requestReply(
+        await database.runTransaction((transaction) => moveMessageToEnd(transaction, message)),
+      );
+    }
+  }
+
+  return {
+    sendMessage: (body, clearDraft) => runAction(() => sendMessage(body, clearDraft)),
+    retryMessage: (message) => runAction(() => retryMessage(message)),
+  };
+}

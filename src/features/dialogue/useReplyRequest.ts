@@ -1,0 +1,100 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useToasts } from '@/components';
+import { useDatabase } from '@/contexts/DatabaseContext';
+import { useDependencies } from '@/contexts/DependenciesContext';
+import { useSession } from '@/contexts/SessionContext';
+import { loadSharedMemoryItems } from '@/features/memory/loadSharedMemoryItems';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslation } from '@/i18n';
+import { useRefreshAccountMutation } from '@/queries/account';
+import { invalidateConversationQueries } from '@/queries/conversations';
+import { hasErrorCode } from '@/services/ApiError';
+import { streamReply } from '@/services/streamReply';
+import { storeReply } from '@/storage/conversationChanges';
+import { listChatHistory } from '@/storage/messageRepository';
+import type { ApiSchemas } from '@/types/api';
+import type { Conversation, Message } from '@/types/entities';
+
+import { SEND_RESTRICTIONS, type SendRestriction } from './findSendRestriction';
+import { getReplyMutationKey } from './pendingReplies';
+import { PendingReply } from './PendingReply';
+
+const MAX_REQUEST_MESSAGE_COUNT = 20;
+
+/** Both also run after the screen has unmounted. */
+interface ReplyCallbacks {
+  onSafetyFlag(userMessage: Message): void;
+  onRestriction(userMessage: Message, restriction: SendRestriction): void;
+}
+
+/** Returns a function that requests and stores the reply to a stored, unsent message. */
+export function useReplyRequest(
+  conversation: Conversation,
+  { onSafetyFlag, onRestriction }: ReplyCallbacks,
+): (userMessage: Message) => void {
+  const { locale } = useTranslation();
+  const { apiUrl, createWebSocket, crypto } = useDependencies();
+  const { api } = useSession();
+  const { showError } = useToasts();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const { mutate: refreshAccount } = useRefreshAccountMutation();
+
+  function loadRequest({
+    userMessage,
+    personaId,
+  }: PendingReply): Promise<ApiSchemas['ChatRequest']> {
+    return database.runTransaction(async (transaction) => ({
+      personaId,
+      systemPromptKey: conversation.systemPromptKey,
+      messages: [
+        ...(await listChatHistory(transaction, conversation.id, MAX_REQUEST_MESSAGE_COUNT - 1)),
+        { role: 'user', body: userMessage.body },
+      ],
+      memoryItems: await loadSharedMemoryItems(transaction),
+      locale,
+    }));
+  }
+
+  async function receiveReply(pendingReply: PendingReply): Promise<string> {
+    const { userMessage, personaId } = pendingReply;
+    // Reloading any earlier would briefly show userMessage as failed.
+    void invalidateConversationQueries(queryClient);
+    const response = await streamReply({
+      api,
+      apiUrl,
+      createWebSocket,
+      request: await loadRequest(pendingReply),
+      signal: pendingReply.abortController.signal,
+      onDelta: pendingReply.appendText,
+      onSafetyFlag: () => onSafetyFlag(userMessage),
+    });
+    const safetyFlag = response.safetyFlag || userMessage.safetyFlag;
+    const reply = { id: crypto.createUuid(), personaId, body: response.reply, safetyFlag };
+    await database.runTransaction((transaction) => storeReply(transaction, userMessage, reply));
+    await invalidateConversationQueries(queryClient);
+    return reply.body;
+  }
+
+  const mutation = useMutation({
+    mutationKey: getReplyMutationKey(conversation.id),
+    mutationFn: receiveReply,
+    onSettled(_replyBody, error, { userMessage }) {
+      // Ending a conversation makes no network call, not even for the usage count.
+      if (hasErrorCode(error, 'cancelled')) {
+        return;
+      }
+      refreshAccount();
+      const restriction = SEND_RESTRICTIONS.find((code) => hasErrorCode(error, code));
+      if (restriction) {
+        onRestriction(userMessage, restriction);
+      } else if (error) {
+        showError(error);
+      }
+    },
+  });
+  useAnnouncement(mutation.data);
+
+  return (userMessage) => mutation.mutate(new PendingReply(userMessage, conversation.personaId));
+}
