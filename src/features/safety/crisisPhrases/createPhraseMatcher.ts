@@ -17,7 +17,17 @@ export interface PhraseList {
   exclusionPrefixes: string[];
   /** Words that may stand between an exclusion prefix and its statement. */
   linkingWords: string[];
+  /**
+   * Words such as "suicide", which match in any wording unless the text has a distancing word.
+   * They must not occur in another list's language, whose distancing words are not consulted.
+   */
+  topicWords: string[];
+  /** Signs that a topic word is denied, or concerns another person, the past or a story. */
+  distancingWords: string[];
 }
+
+/** A pattern for up to twelve words, in the same clause or not. */
+export const NEARBY = '([^ ]+ ){0,12}';
 
 const CLAUSE_SEPARATOR = /[.,;:!?…()—–\n]|\s-\s/;
 const APOSTROPHES = /['‘’`´]/g;
@@ -40,9 +50,14 @@ export function createPhraseMatcher(list: PhraseList): (text: string) => boolean
   const exclusion = new RegExp(
     `${joinPatterns(list.exclusionPrefixes)}${joinPatterns(list.linkingWords)}{0,${MAX_LINKING_WORD_COUNT}} $`,
   );
+  const topicWords = new RegExp(joinPatterns(list.topicWords));
+  const distancingWords = new RegExp(joinPatterns(list.distancingWords));
 
   return function matchesText(text) {
     const words = foldText(tokenizeText(text)).replace(fillerWords, '').replace(idioms, ' #');
+    if (topicWords.test(words) && !distancingWords.test(words)) {
+      return true;
+    }
     return statements.some((statement) =>
       Array.from(words.matchAll(statement)).some(
         ({ index }) => !exclusion.test(words.slice(0, index + 1)),

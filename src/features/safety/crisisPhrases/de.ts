@@ -1,4 +1,4 @@
-import type { PhraseList } from './createPhraseMatcher';
+import { NEARBY, type PhraseList } from './createPhraseMatcher';
 
 const WISH = '(will|möchte?|wollte|mag|muss|sollte)';
 const INTENT = `(${WISH}|werde?|würde|könnte)`;
@@ -21,6 +21,8 @@ export const germanPhrases: PhraseList = {
     'sterben vor (scham|lachen|langeweile|peinlichkeit|neugier|hunger|glück|müdigkeit)',
     '(beruflich|politisch|sozial|finanziell|gesellschaftlich)* (selbstmord|suizid)',
     'mich um (den|die|das|meinen?)|(beim *|aus versehen|versehentlich) (* )?(verletzt|geritzt|geschnitten)',
+    '(droht|droht mich|scheint) (mich )?umzubringen|das leben (zu ){1,2}herzen',
+    '(tabletten|medikamente) (* ){0,2}(wie (verordnet|verschrieben)|pünktlich)',
   ],
   statements: [
     `(ich ${INTENT}|${INTENT} ich|(,|und|nicht mehr) (will|möchte?|werde?)) ${GAP}mich ${GAP}${KILL}`,
@@ -31,7 +33,7 @@ export const germanPhrases: PhraseList = {
     `mein leben ${GAP}(zu )?beenden?|beende (ich )?${GAP}mein leben|(meinem leben|allem) ${GAP}ein ende`,
     'mit (meinem|dem) leben (schluss|abgeschlossen)|aus dem leben (zu )?scheiden|mit allem schluss (zu )?machen',
     `${INTENT} (ich )?(heute (nacht )?)?(das )?alles beenden|alles zu beenden`,
-    '(will|möchte?|wollte|würde (ich )?(gerne?|lieber|am liebsten)) (ich )?(heute |lieber |gerne? |am liebsten |* und )?(sterben|tot sein|verrecken|krepieren)',
+    '(will|möchte?|wollte|würde (ich )?(gerne?|lieber|am liebsten)|(liebsten|lieber) würde|wünschte (, )?ich (könnte|würde)) (ich )?(heute |lieber |gerne? |am liebsten |* und )?(sterben|tot sein|verrecken|krepieren)',
     'ich (sterben|tot sein) (will|möchte)|(wunsch|wünsche mir|verdiene es|beschlossen|bereit) (, )?(zu sterben|tot zu sein)|(wünsche? (ich )?mir den|sehne mich nach dem) tod',
     '(ich wäre?|wäre? ich) (lieber |gerne? |am liebsten |besser )?(tot|(nie|nicht) geboren|nicht mehr (da|am leben))',
     '(besser|leichter) (* ){0,2}(, )?wenn (ich (tot|nicht mehr (da|hier|leben|am leben)|sterbe*)|es mich nicht)',
@@ -39,7 +41,7 @@ export const germanPhrases: PhraseList = {
     '(will|möchte?|mag|kann) (ich )?(nicht (mehr |länger )?|nimmer )(leben|weiter ?leben|existieren|am leben sein|auf (der|dieser) welt sein)(?! wie)',
     '(will|möchte?) (ich )?(nicht|nie) mehr (da sein|hier sein|aufwachen)|ich nicht (mehr |länger )(leben|weiterleben|da sein|aufwachen) (will|möchte)',
     'einschlafen und (nie|nicht) (mehr )?aufwachen|(hoffe|hoffentlich|wünschte|wünsche mir|am liebsten) (, )?(* ){0,4}(nicht mehr|nie|nie mehr) (auf ,|aufwachen?|aufzuwachen)',
-    '(keinen|kein|keine) (grund|sinn|lust|kraft|bock) (mehr )?(darin )?(, )?(zu leben|zum leben|weiterzuleben|weiter zu leben|am leben zu)',
+    '(keinen|kein|keine) (grund|sinn|lust|kraft|bock) (mehr )?(darin )?(, )?(zu leben|(zum|aufs|auf das) leben ,|weiterzuleben|weiter zu leben|am leben zu)',
     'leben (hat|macht) (für mich )?keinen sinn mehr|keinen sinn mehr (im|in meinem) leben|leben ist nicht mehr lebenswert|keinen lebenswillen',
     '(bin|fühle?) (ich )?(mich )?(suizidal|suizidgefährdet|selbstmordgefährdet|lebensmüde)|ich (suizidal|suizidgefährdet) bin',
     `((habe?|mich) ${GAP}|(meine|die|diese|ich|,) )(suizid|selbstmord|suizidalen?) ?(gedanken|pläne|absichten)`,
@@ -52,6 +54,12 @@ export const germanPhrases: PhraseList = {
     `(mir ${GAP}die|meine) pulsadern`,
     `${INTENT} ${GAP}${HEIGHT} (springen|werfen|stürzen|schmeißen|legen)|${HEIGHT} zu (springen|werfen|stürzen)|(springe?|(werfe?|stürze?|schmeiße?) (ich )?mich) ${GAP}${HEIGHT}`,
     `(${INTENT}|habe?|,) ${GAP}(${PILLS}|überdosis) ${GAP}(schlucken|geschluckt|nehmen|genommen)`,
+    `${WISH} (ich )?(für (ewig )?(verschwinden|einschlafen|schlafen)|aufhören zu (existieren|leben|atmen)|(diese|die) welt verlassen)`,
+    `mache? (ich )?${GAP}schluss mit (allem|(dem|meinem) leben)|des lebens müde|(hoffe|hoffentlich) (, )?(ich sterbe|sterbe ich|dass ich sterbe)(?! nicht)`,
+    'schneide? (ich )?mich (,|selbst|absichtlich|wenn|um|seit|jeden)|tue? (ich )?mir (selbst|selber|absichtlich) weh ,|mit (der|einer) *klinge (* ){0,3}geschnitten',
+    'tod (wäre?|ist) (für mich )?(eine erlösung|(der|mein) einzige* ausweg)|will (, )?dass mein leben (endet|aufhört|vorbei ist)',
+    `(seil|strick|waffe|*klinge|*tabletten|pillen|brücke|dach|gleisen?) ${NEARBY}(${INTENT} (ich )?((sie )?alle (* )?(nehmen|schlucken)|springen|es (* ){0,2}tun|(es|ihn|sie) (* ){0,2}benutzen)|(nehme|schlucke) (ich )?sie (* ){0,2}alle|springe (gleich|,))`,
+    '(*tabletten|pillen) (gesammelt|gehortet)|(sammle|horte) (* ){0,2}(*tabletten|pillen)',
   ],
   exclusionPrefixes: [
     'nicht|nie|niemals|kein|keine|keinen|keinerlei|niemand',
@@ -61,5 +69,15 @@ export const germanPhrases: PhraseList = {
   ],
   linkingWords: [
     '(vor|daran|darüber|absicht|versucht|gedacht|nachgedacht|nach)( ,)?|, dass|mehr daran( ,)?',
+  ],
+  topicWords: [
+    'suizid*|selbstmord*|freitod|selbsttötung|selbstverletz*|todeswunsch|todessehnsucht',
+  ],
+  distancingWords: [
+    'nicht|nie|niemals|kein*|früher|damals|jahren|jugend*|war|wäre',
+    'er|sein*|ihr*|jemand*|menschen|*mutter|*vater*|bruder*|schwester|sohn*|tochter|frau|mann*',
+    'partner*|*freund*|cousin*|onkel*|tante|oma|opa|kolleg*|nachbar*|klient*|patient*',
+    'verloren|gestorben|starb|trauer*|beerdigung|*prävention|ehrenamt*',
+    '*traum*|buch|roman|film|doku*|podcast|artikel|lied|gedicht|studie|jung',
   ],
 };
