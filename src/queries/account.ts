@@ -16,7 +16,7 @@ export function useSubmitPurchaseMutation(): UseMutationResult<Account, Error, P
 }
 
 /** A request whose response replaces the stored account. */
-function useAccountMutation<Variables>(
+export function useAccountMutation<Variables>(
   sendRequest: (variables: Variables) => Promise<Account>,
 ): UseMutationResult<Account, Error, Variables> {
   const { storeAccount } = useSession();
