@@ -2,7 +2,7 @@ import type { AssociationSession } from '@/types/entities';
 
 import type { Transaction } from './JournalDatabase';
 import { selectPage, type Page, type PageRequest } from './pagination';
-import { insertRow, type Row } from './rows';
+import { insertRow, updateRow, type Row } from './rows';
 
 function decodeSession(row: Row<AssociationSession>): AssociationSession {
   return { ...row, completed: Boolean(row.completed) };
@@ -39,4 +39,36 @@ export function listAssociationSessions(
     },
     request,
   );
+}
+
+export async function getUnfinishedAssociationSession({
+  connection,
+}: Transaction): Promise<AssociationSession | null> {
+  const row = await connection.getFirstAsync<Row<AssociationSession>>(
+    'SELECT * FROM associationSessions WHERE NOT completed ORDER BY startedAt DESC LIMIT 1',
+    [],
+  );
+  return row && decodeSession(row);
+}
+
+/** Lists each `wordListVersion` that a session has used, least recently used first. */
+export async function listUsedWordListVersions({ connection }: Transaction): Promise<string[]> {
+  const rows = await connection.getAllAsync<Pick<AssociationSession, 'wordListVersion'>>(
+    `SELECT wordListVersion FROM associationSessions
+     GROUP BY wordListVersion ORDER BY MAX(startedAt)`,
+    [],
+  );
+  return rows.map(({ wordListVersion }) => wordListVersion);
+}
+
+export function completeAssociationSession({ connection }: Transaction, id: string): Promise<void> {
+  return updateRow(connection, 'associationSessions', id, { completed: true });
+}
+
+/** The session's items and their drafts are deleted with it. */
+export async function deleteAssociationSession(
+  { connection }: Transaction,
+  id: string,
+): Promise<void> {
+  await connection.runAsync('DELETE FROM associationSessions WHERE id = ?', [id]);
 }

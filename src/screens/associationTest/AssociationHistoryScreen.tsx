@@ -1,19 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, ScrollContent, TabScreen } from '@/components';
+import { EmptyState, IconButton, PagedList, TabScreen } from '@/components';
+import type { ButtonAction } from '@/components/controls/Button';
+import { RecurringWordsCard } from '@/features/associationTest/RecurringWordsCard';
+import { SessionCard } from '@/features/associationTest/SessionCard';
 import { useTranslation } from '@/i18n';
+import { useSessionSummariesQuery, useUnfinishedSessionQuery } from '@/queries/associationSessions';
 
 export function AssociationHistoryScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useSessionSummariesQuery();
+  const { data: unfinishedSession } = useUnfinishedSessionQuery();
+  const startAction: ButtonAction = unfinishedSession
+    ? {
+        label: t('associationTest.history.resume'),
+        icon: 'play',
+        onPress: () => navigation.navigate('AssociationTest', { sessionId: unfinishedSession.id }),
+      }
+    : {
+        label: t('associationTest.history.start'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('AssociationIntro'),
+      };
+
   return (
     <TabScreen
       title={t('common.tabs.AssociationHistory')}
-      subtitle={t('personas.anima.description')}
+      subtitle={t('associationTest.history.subtitle')}
       tint="anima"
+      actions={
+        <IconButton
+          icon="search"
+          accessibilityLabel={t('common.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+      }
+      primaryAction={query.data?.length ? startAction : undefined}
     >
-      <ScrollContent>
-        <EmptyState illustration="ripples" message={t('personas.anima.name')} />
-      </ScrollContent>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <SessionCard session={item} />}
+        ListHeaderComponent={RecurringWordsCard}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="ripples"
+            message={t('associationTest.history.empty')}
+            action={startAction}
+          />
+        }
+      />
     </TabScreen>
   );
 }

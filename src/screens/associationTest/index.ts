@@ -1,4 +1,12 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { AssociationTestRoutes } from '@/navigation/routes/associationTest';
 
-export const associationTestScreens: Partial<ScreenComponents<AssociationTestRoutes>> = {};
+import { AssociationIntroScreen } from './AssociationIntroScreen';
+import { AssociationResultScreen } from './AssociationResultScreen';
+import { AssociationTestScreen } from './AssociationTestScreen';
+
+export const associationTestScreens: ScreenComponents<AssociationTestRoutes> = {
+  AssociationIntro: AssociationIntroScreen,
+  AssociationTest: AssociationTestScreen,
+  AssociationResult: AssociationResultScreen,
+};

@@ -1,0 +1,59 @@
+import { buildSampleJournal } from '@dev/sampleJournal';
+import { buildAssociationJournal } from '@tests/support/associationJournal';
+
+import { expect, test } from '../support/fixtures';
+
+test('Reflection', async ({ app, page, t }) => {
+  await app.openSignedInApp({ journal: buildSampleJournal(new Date()) });
+  await app.openTab('Reflection');
+  await expect(page.getByText(t('memory.item.shared')).first()).toBeVisible();
+  await app.captureScreen('memory-reflection');
+
+  await page
+    .getByRole('button', { name: t('memory.item.delete', { text: '' }) })
+    .first()
+    .click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await app.captureScreen('memory-deletion');
+
+  await page.getByRole('checkbox').click();
+  await app.pressButton('common.delete');
+  await page
+    .getByText(t('memory.item.withheld'))
+    .evaluate((notice) => notice.scrollIntoView({ block: 'center' }));
+  await app.captureScreen('memory-narrative-withheld');
+
+  await app.pressButton('memory.narrative.refresh');
+  await page
+    .getByRole('heading', { name: t('memory.narrative.proposalTitle') })
+    .evaluate((heading) => heading.scrollIntoView());
+  await app.captureScreen('memory-narrative-proposal');
+
+  await page.getByRole('switch').click();
+  await expect(page.getByText(t('memory.toggle.disabled'))).toBeVisible();
+  await app.captureScreen('memory-off');
+});
+
+test('memory editor', async ({ app, page, t }) => {
+  await app.openSignedInApp();
+  await app.openTab('Reflection');
+  await app.pressButton('memory.add');
+  await app.enterText('memory.form.text', 'Saying yes when I mean no');
+  await app.captureScreen('memory-editor');
+
+  await app.pressButton('common.save');
+  await expect(page.getByText(t('memory.item.shared'))).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await app.captureScreen('memory-first-item');
+});
+
+test('Remember', async ({ app, appLocale, page, t }) => {
+  await app.openSignedInApp({
+    journal: buildAssociationJournal({ locale: appLocale, answers: { 2: { response: '' } } }),
+  });
+  await app.openTab('AssociationHistory');
+  await page.getByText(t('associationTest.result.flagCount', { count: 1 })).click();
+  await page.getByRole('button', { name: t('memory.remember') }).click();
+  await expect(page.getByRole('radio')).toHaveCount(3);
+  await app.captureScreen('memory-remember');
+});

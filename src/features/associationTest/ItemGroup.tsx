@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { AssociationItem, Stored } from '@/types/entities';
+
+import type { TargetLayoutHandlers } from './useScrollToTarget';
+
+interface ItemGroupProps extends TargetLayoutHandlers {
+  items: Stored<AssociationItem>[];
+  targetItemId: string | undefined;
+  renderItem: (item: Stored<AssociationItem>, isTarget: boolean) => ReactNode;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Lays out `items`, and reports the position of `targetItemId` if it is one of them. */
+export function ItemGroup({
+  items,
+  targetItemId,
+  renderItem,
+  onGroupLayout,
+  onTargetLayout,
+  style,
+}: ItemGroupProps): ReactNode {
+  const targetItem = items.find(({ id }) => id === targetItemId);
+  return (
+    <View onLayout={targetItem && onGroupLayout} style={style}>
+      {items.map((item) => (
+        <View key={item.id} onLayout={item === targetItem ? onTargetLayout : undefined}>
+          {renderItem(item, item === targetItem)}
+        </View>
+      ))}
+    </View>
+  );
+}

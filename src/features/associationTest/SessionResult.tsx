@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { QueryBoundary, ScrollContent } from '@/components';
+import { SectionHeading } from '@/features/memory/SectionHeading';
+import { useTranslation } from '@/i18n';
+import { useNoteDraftsQuery, type SessionDetails } from '@/queries/associationSessions';
+import { spacing } from '@/theme';
+
+import { AnswerRow } from './AnswerRow';
+import { FlaggedWordCard } from './FlaggedWordCard';
+import { getFlagCategory } from './getFlagCategory';
+import { ItemGroup } from './ItemGroup';
+import { LatencyChart } from './LatencyChart';
+import { computeLatencyStatistics } from './latencyStatistics';
+import { ResultHeader } from './ResultHeader';
+import { SessionConversations } from './SessionConversations';
+import { useScrollToTarget } from './useScrollToTarget';
+
+interface SessionResultProps {
+  session: SessionDetails;
+  /** The item to scroll to and highlight. */
+  targetItemId: string | undefined;
+}
+
+export function SessionResult({ session, targetItemId }: SessionResultProps): ReactNode {
+  const { t } = useTranslation();
+  const [scrollRef, layoutHandlers] = useScrollToTarget();
+  const { items } = session;
+  const flaggedItems = items.filter(({ flagged, isUnreadable }) => flagged && !isUnreadable);
+  const draftsQuery = useNoteDraftsQuery(flaggedItems.map(({ id }) => id));
+  const statistics = computeLatencyStatistics(items);
+
+  return (
+    <QueryBoundary query={draftsQuery}>
+      {(draftBodies) => (
+        <ScrollContent ref={scrollRef}>
+          <ResultHeader session={session} />
+          {session.completed && (
+            <LatencyChart items={items} thresholdMs={statistics?.thresholdMs} />
+          )}
+          {flaggedItems.length > 0 && (
+            <>
+              <SectionHeading icon="eye" title={t('associationTest.result.flaggedTitle')} />
+              <ItemGroup
+                {...layoutHandlers}
+                items={flaggedItems}
+                targetItemId={targetItemId}
+                renderItem={(item, isTarget) => (
+                  <FlaggedWordCard
+                    item={item}
+                    category={getFlagCategory(item, statistics)}
+                    initialDraftBody={draftBodies[item.id] ?? ''}
+                    isHighlighted={isTarget}
+                  />
+                )}
+                style={styles.cards}
+              />
+            </>
+          )}
+          <SessionConversations sessionId={session.id} />
+          <SectionHeading icon="list" title={t('associationTest.result.answersTitle')} />
+          <ItemGroup
+            {...layoutHandlers}
+            items={items}
+            targetItemId={
+              flaggedItems.some(({ id }) => id === targetItemId) ? undefined : targetItemId
+            }
+            renderItem={(item, isTarget) => <AnswerRow item={item} isHighlighted={isTarget} />}
+            style={styles.rows}
+          />
+        </ScrollContent>
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  rows: { marginHorizontal: -spacing.sm, marginTop: -spacing.sm },
+});

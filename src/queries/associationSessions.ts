@@ -1,0 +1,107 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useId } from 'react';
+
+import { useDatabase } from '@/contexts/DatabaseContext';
+import {
+  listAssociationItems,
+  listFlaggedAssociationItems,
+  listRecurringWords,
+  updateAssociationItemNote,
+  type RecurringWord,
+} from '@/storage/associationItemRepository';
+import {
+  getAssociationSession,
+  getUnfinishedAssociationSession,
+  listAssociationSessions,
+} from '@/storage/associationSessionRepository';
+import { deleteDraft, getDraft } from '@/storage/draftRepository';
+import type { Transaction } from '@/storage/JournalDatabase';
+import type { AssociationItem, AssociationSession, Stored } from '@/types/entities';
+
+import { useDatabaseQuery, usePagedDatabaseQuery } from './databaseQueries';
+
+export const ASSOCIATION_SESSIONS_KEY = ['associationSessions'];
+
+/** The prefix of the queries that hold all of a session's items. */
+export const SESSION_DETAILS_KEY = [...ASSOCIATION_SESSIONS_KEY, 'details'];
+
+export interface SessionSummary extends AssociationSession {
+  flaggedItems: Stored<AssociationItem>[];
+}
+
+export interface SessionDetails extends AssociationSession {
+  items: Stored<AssociationItem>[];
+}
+
+async function loadSessionDetails(
+  transaction: Transaction,
+  session: AssociationSession | null,
+): Promise<SessionDetails | null> {
+  return session && { ...session, items: await listAssociationItems(transaction, session.id) };
+}
+
+export function useSessionSummariesQuery(): UseInfiniteQueryResult<SessionSummary[]> {
+  return usePagedDatabaseQuery(
+    [...ASSOCIATION_SESSIONS_KEY, 'list'],
+    async (transaction, request) => {
+      const { items: sessions, nextCursor } = await listAssociationSessions(transaction, request);
+      const sessionIds = sessions.map(({ id }) => id);
+      const flaggedItems = await listFlaggedAssociationItems(transaction, sessionIds);
+      const summaries = sessions.map((session) => ({
+        ...session,
+        flaggedItems: flaggedItems.filter(({ sessionId }) => sessionId === session.id),
+      }));
+      return { items: summaries, nextCursor };
+    },
+  );
+}
+
+export function useSessionDetailsQuery(id: string): UseQueryResult<SessionDetails | null> {
+  return useDatabaseQuery([...SESSION_DETAILS_KEY, id], async (transaction) =>
+    loadSessionDetails(transaction, await getAssociationSession(transaction, id)),
+  );
+}
+
+export function useUnfinishedSessionQuery(): UseQueryResult<SessionDetails | null> {
+  return useDatabaseQuery([...SESSION_DETAILS_KEY, 'unfinished'], async (transaction) =>
+    loadSessionDetails(transaction, await getUnfinishedAssociationSession(transaction)),
+  );
+}
+
+export function useRecurringWordsQuery(): UseQueryResult<RecurringWord[]> {
+  return useDatabaseQuery([...ASSOCIATION_SESSIONS_KEY, 'recurringWords'], listRecurringWords);
+}
+
+/** Maps each of `itemIds` to its note's draft. One read lets all cards take their final height. */
+export function useNoteDraftsQuery(
+  itemIds: string[],
+): UseQueryResult<Record<string, string | undefined>> {
+  // Autosave bypasses the cache, so each screen reads for itself.
+  const screenId = useId();
+  return useDatabaseQuery(['drafts', itemIds, screenId], async (transaction) => {
+    const bodies: Record<string, string | undefined> = {};
+    for (const ownerId of itemIds) {
+      bodies[ownerId] = (await getDraft(transaction, { kind: 'associationNote', ownerId }))?.body;
+    }
+    return bodies;
+  });
+}
+
+export function useSaveNoteMutation(itemId: string): UseMutationResult<void, Error, string> {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (note) =>
+      database.runDeletion(async (transaction) => {
+        await updateAssociationItemNote(transaction, itemId, note);
+        await deleteDraft(transaction, { kind: 'associationNote', ownerId: itemId });
+      }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SESSION_DETAILS_KEY }),
+  });
+}
