@@ -10,6 +10,7 @@ import { useTheme } from '@/theme';
 import { DatabaseProvider } from './DatabaseProvider';
 import { FirstRunLayer } from './FirstRunLayer';
 import { NavigationLayer } from './NavigationLayer';
+import { SignedInEffects } from './SignedInEffects';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -47,6 +48,7 @@ function SessionLayers(): ReactNode {
       <LockGate>
         <NavigationLayer>
           <SignedInNavigator />
+          <SignedInEffects />
         </NavigationLayer>
       </LockGate>
     </DatabaseProvider>

@@ -1,7 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactNode } from 'react';
 
-import { useLocaleSync } from '@/features/auth/useLocaleSync';
 import { associationTestScreens } from '@/screens/associationTest';
 import { backupScreens } from '@/screens/backup';
 import { dialogueScreens } from '@/screens/dialogue';
@@ -30,7 +29,6 @@ const PUSHED_SCREENS = {
 };
 
 export function SignedInNavigator(): ReactNode {
-  useLocaleSync();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Home" component={HomeTabs} />
