@@ -26,6 +26,8 @@ async def serve_app(app: ASGIApp, host: str = "127.0.0.1", port: int = 0) -> Asy
         lifespan="off",
         log_config=None,
         timeout_graceful_shutdown=1,
+        # Node also closes idle connections after the default 5 s, and the two timers would race.
+        timeout_keep_alive=65,
         ws_max_size=MAX_BODY_BYTES,
         ws_per_message_deflate=False,
     )
