@@ -1,3 +1,5 @@
+import { WORD_LISTS } from '@/data/wordLists';
+import { flagAssociationItems } from '@/features/associationTest/flagAssociationItems';
 import type { AssociationItem, AssociationSession } from '@/types/entities';
 
 import entries from './associationTests.json';
@@ -12,17 +14,17 @@ export function buildSampleAssociationTests(now: Date): SampleAssociationTest[] 
   return entries.map(({ daysAgo, wordListVersion, items }) => {
     const sessionId = getSampleId('session', daysAgo);
     const startedAt = getSampleInstant(now, daysAgo, 20);
+    const answers = items.map(({ note = '', ...item }, index) => ({
+      ...item,
+      id: getSampleId('item', daysAgo * 100 + index),
+      sessionId,
+      index,
+      stimulus: WORD_LISTS[wordListVersion]?.[index]?.en ?? '',
+      note,
+    }));
     return {
       session: { id: sessionId, startedAt, wordListVersion, locale: 'en', completed: true },
-      items: items.map(({ flagReason = null, note = '', ...item }, index) => ({
-        ...item,
-        id: getSampleId('item', daysAgo * 100 + index),
-        sessionId,
-        index,
-        flagged: flagReason !== null,
-        flagReason: flagReason as AssociationItem['flagReason'],
-        note,
-      })),
+      items: flagAssociationItems(answers),
     };
   });
 }
