@@ -60,6 +60,7 @@ export function buildDream(overrides: Partial<Dream> = {}): Dream {
     interpretation: null,
     interpretedAt: null,
     isInterpretationOutdated: false,
+    safetyFlag: false,
     createdAt: DEFAULT_INSTANT,
     updatedAt: DEFAULT_INSTANT,
     ...overrides,

@@ -17,6 +17,7 @@ export function buildSampleDreams(now: Date): Dream[] {
       interpretation: interpretation ?? null,
       interpretedAt: interpretation ? createdAt : null,
       isInterpretationOutdated: false,
+      safetyFlag: false,
       createdAt,
       updatedAt: createdAt,
     };

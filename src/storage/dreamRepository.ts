@@ -1,15 +1,21 @@
 import type { FieldCodec } from '@/types/database';
 import type { Dream, Stored } from '@/types/entities';
+import { getCurrentInstant } from '@/utils/dates';
 
 import { decodeTexts } from './fieldCodec';
 import type { Transaction } from './JournalDatabase';
 import { selectPage, type Page, type PageRequest } from './pagination';
-import { insertRow, type Row } from './rows';
+import { insertRow, updateRow, type Row } from './rows';
 
 type DreamTexts = Pick<
   Dream,
   'title' | 'narrative' | 'interpretation' | 'associations' | 'images' | 'themes' | 'userTags'
 >;
+
+/** Receives the stored dream and returns the fields to change. */
+export type DreamUpdate = (dream: Dream) => Partial<Dream>;
+
+export const DREAM_SORT_COLUMNS = ['dreamDate', 'createdAt', 'id'] satisfies (keyof Dream)[];
 
 const EMPTY_TEXTS: DreamTexts = {
   title: '',
@@ -46,7 +52,12 @@ async function decodeDream(codec: FieldCodec, row: Row<Dream>): Promise<Stored<D
     }),
     EMPTY_TEXTS,
   );
-  return { ...row, ...texts, isInterpretationOutdated: Boolean(row.isInterpretationOutdated) };
+  return {
+    ...row,
+    ...texts,
+    isInterpretationOutdated: Boolean(row.isInterpretationOutdated),
+    safetyFlag: Boolean(row.safetyFlag),
+  };
 }
 
 export async function insertDream({ connection, codec }: Transaction, dream: Dream): Promise<void> {
@@ -67,7 +78,45 @@ export function listDreams(
 ): Promise<Page<Stored<Dream>>> {
   return selectPage(
     transaction,
-    { table: 'dreams', sortColumns: ['dreamDate', 'createdAt', 'id'], decodeRow: decodeDream },
+    { table: 'dreams', sortColumns: DREAM_SORT_COLUMNS, decodeRow: decodeDream },
     request,
   );
+}
+
+export function listDreamsByIds(
+  transaction: Transaction,
+  ids: string[],
+  request: PageRequest,
+): Promise<Page<Stored<Dream>>> {
+  const filter = {
+    condition: 'id IN (SELECT value FROM json_each(?))',
+    parameters: [JSON.stringify(ids)],
+  };
+  return selectPage(
+    transaction,
+    { table: 'dreams', filter, sortColumns: DREAM_SORT_COLUMNS, decodeRow: decodeDream },
+    request,
+  );
+}
+
+/** Does nothing if the dream has been deleted or is unreadable. */
+export async function updateDream(
+  transaction: Transaction,
+  id: string,
+  getChanges: DreamUpdate,
+): Promise<void> {
+  const storedDream = await getDream(transaction, id);
+  if (storedDream === null || storedDream.isUnreadable) {
+    return;
+  }
+  const changes = getChanges(storedDream);
+  await updateRow(transaction.connection, 'dreams', id, {
+    ...changes,
+    ...(await encodeDreamTexts(transaction.codec, { ...storedDream, ...changes })),
+    updatedAt: getCurrentInstant(),
+  });
+}
+
+export async function deleteDream({ connection }: Transaction, id: string): Promise<void> {
+  await connection.runAsync('DELETE FROM dreams WHERE id = ?', [id]);
 }

@@ -58,6 +58,8 @@ export interface Dream extends DreamTags {
   interpretedAt: string | null;
   /** True if `narrative` or `associations` differ from what `interpretation` was based on. */
   isInterpretationOutdated: boolean;
+  /** The flag that came with `interpretation`. */
+  safetyFlag: boolean;
   createdAt: string;
   updatedAt: string;
 }

@@ -53,6 +53,7 @@ export const createJournal = `
     mood INTEGER NOT NULL CHECK (mood BETWEEN 1 AND 5),
     interpretedAt TEXT,
     isInterpretationOutdated INTEGER NOT NULL,
+    safetyFlag INTEGER NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     title TEXT NOT NULL,
