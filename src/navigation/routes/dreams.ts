@@ -1,9 +1,20 @@
+import type { DreamTags } from '@/types/entities';
+
+export type DreamSection = 'narrative' | 'associations' | 'interpretation' | 'tags';
+
+/** A number of days that ends today, or the whole journal. */
+export type PatternPeriod = 30 | 90 | 365 | 'allTime';
+
+export interface Tag {
+  kind: keyof DreamTags;
+  name: string;
+}
+
 export type DreamRoutes = {
-  DreamEditor: { dreamId: string } | undefined;
+  /** `shouldAddAssociation` focuses a new association instead of the narrative. */
+  DreamEditor: { dreamId: string; shouldAddAssociation?: boolean } | undefined;
   /** `section` is scrolled into view. */
-  DreamDetail: {
-    dreamId: string;
-    section?: 'narrative' | 'associations' | 'interpretation' | 'tags';
-  };
+  DreamDetail: { dreamId: string; section?: DreamSection };
   Patterns: undefined;
+  TagHistory: { tag: Tag; period: PatternPeriod };
 };

@@ -1,4 +1,14 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { DreamRoutes } from '@/navigation/routes/dreams';
 
-export const dreamScreens: Partial<ScreenComponents<DreamRoutes>> = {};
+import { DreamDetailScreen } from './DreamDetailScreen';
+import { DreamEditorScreen } from './DreamEditorScreen';
+import { PatternsScreen } from './PatternsScreen';
+import { TagHistoryScreen } from './TagHistoryScreen';
+
+export const dreamScreens: ScreenComponents<DreamRoutes> = {
+  DreamEditor: DreamEditorScreen,
+  DreamDetail: DreamDetailScreen,
+  Patterns: PatternsScreen,
+  TagHistory: TagHistoryScreen,
+};

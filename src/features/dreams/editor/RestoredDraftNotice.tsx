@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ThemedText, useDialogs } from '@/components';
+import { useTranslation } from '@/i18n';
+import { radii, spacing, useTheme } from '@/theme';
+
+/** One row high, because the keyboard is open whenever it appears. */
+export function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { requestConfirmation } = useDialogs();
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('dreams.draft.discardTitle'),
+      message: t('dreams.draft.discardMessage'),
+      confirmLabel: t('dreams.draft.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      onDiscard();
+    }
+  }
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors.accentTint }]}>
+      <ThemedText variant="bodySmall" style={styles.message}>
+        {t('dreams.draft.restored')}
+      </ThemedText>
+      <Button
+        variant="text"
+        size="small"
+        label={t('dreams.draft.discard')}
+        onPress={confirmDiscard}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Button, FormField, Sheet, useToasts } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { Tag } from '@/navigation/routes/dreams';
+
+import { getLengthError, MAX_TAG_LENGTH } from '../dreamLimits';
+import { collapseWhitespace } from './tagNames';
+import { TagSuggestions } from './TagSuggestions';
+
+interface TagNameSheetProps {
+  title: string;
+  hint?: string;
+  /** The tag to rename. Its `name` is empty for a new tag. */
+  tag: Tag;
+  /** Names that are not suggested. */
+  excludedNames: string[];
+  /** If it rejects, the sheet stays open and keeps the name. */
+  onSave: (name: string) => Promise<void>;
+  onClose: () => void;
+}
+
+export function TagNameSheet({
+  title,
+  hint,
+  tag,
+  excludedNames,
+  onSave,
+  onClose,
+}: TagNameSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { showError } = useToasts();
+  const { control, handleSubmit, setValue, formState } = useForm({
+    mode: 'onChange',
+    defaultValues: { name: tag.name },
+  });
+  const text = useWatch({ control, name: 'name' });
+
+  const submitName = handleSubmit(({ name }) =>
+    onSave(collapseWhitespace(name)).then(onClose, showError),
+  );
+
+  function validateName(name: string): string | undefined {
+    return name.trim() === ''
+      ? t('dreams.errors.nameRequired')
+      : getLengthError(name, MAX_TAG_LENGTH, t);
+  }
+
+  function selectSuggestion(name: string): void {
+    setValue('name', name, { shouldValidate: true });
+    // A rename can merge two tags, so it waits for Save.
+    if (tag.name === '') {
+      void submitName();
+    }
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <FormField
+        control={control}
+        name="name"
+        rules={{ validate: validateName }}
+        label={t(`dreams.tags.${tag.kind}.name`)}
+        hint={hint}
+        autoFocus
+        autoCapitalize="none"
+        returnKeyType="done"
+        onSubmitEditing={() => submitName()}
+      />
+      <TagSuggestions
+        kind={tag.kind}
+        text={text}
+        excludedNames={excludedNames}
+        onSelect={selectSuggestion}
+      />
+      <Button label={t('common.save')} isLoading={formState.isSubmitting} onPress={submitName} />
+    </Sheet>
+  );
+}

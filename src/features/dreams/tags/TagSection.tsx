@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Chip, ThemedText } from '@/components';
+import { useTranslation } from '@/i18n';
+import type { Dream } from '@/types/entities';
+
+import { SectionCard } from '../SectionCard';
+import { ChipRow } from './ChipRow';
+import { TAG_KINDS } from './tagNames';
+import { useTagEditing } from './useTagEditing';
+
+export function TagSection({ dream }: { dream: Dream }): ReactNode {
+  const { t } = useTranslation();
+  const { openAddSheet, openActionSheet } = useTagEditing(dream);
+  return (
+    <SectionCard title={t('dreams.tags.title')}>
+      <ThemedText variant="bodySmall" color="textSecondary">
+        {t(dream.images.length > 0 ? 'dreams.tags.hint' : 'dreams.tags.emptyHint')}
+      </ThemedText>
+      {TAG_KINDS.map((kind) => (
+        <ChipRow key={kind} label={t(`dreams.tags.${kind}.title`)}>
+          {dream[kind].map((name) => (
+            <Chip key={name} label={name} onPress={() => openActionSheet({ kind, name })} />
+          ))}
+          <Chip
+            label={t('dreams.tags.add')}
+            accessibilityLabel={t(`dreams.tags.${kind}.add`)}
+            trailingIcon="plus"
+            onPress={() => openAddSheet(kind)}
+          />
+        </ChipRow>
+      ))}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,69 @@
+// Each function returns the fields of `dream` that one edit of its tags changes.
+
+import type { Tag } from '@/navigation/routes/dreams';
+import type { Dream } from '@/types/entities';
+import { countCodePoints } from '@/utils/codePoints';
+
+import { MAX_ASSOCIATION_LENGTH } from '../dreamLimits';
+import { deduplicateNames, isSameName } from './tagNames';
+
+export function addTag(dream: Dream, { kind, name }: Tag): Partial<Dream> {
+  return {
+    [kind]: deduplicateNames([...dream[kind], name]),
+    userTags: { ...dream.userTags, [kind]: deduplicateNames([...dream.userTags[kind], name]) },
+  };
+}
+
+export function removeTag(dream: Dream, { kind, name }: Tag): Partial<Dream> {
+  return {
+    [kind]: excludeName(dream[kind], name),
+    userTags: { ...dream.userTags, [kind]: excludeName(dream.userTags[kind], name) },
+  };
+}
+
+/** A renamed tag becomes the user's own, so that a later interpretation keeps it. */
+export function renameTag(dream: Dream, { kind, name }: Tag, newName: string): Partial<Dream> {
+  if (!dream[kind].some((otherName) => isSameName(otherName, name))) {
+    return {};
+  }
+  const names = dream[kind].map((otherName) => (isSameName(otherName, name) ? newName : otherName));
+  const userNames = [newName, ...excludeName(dream.userTags[kind], name)];
+  return {
+    [kind]: deduplicateNames(names),
+    userTags: { ...dream.userTags, [kind]: deduplicateNames(userNames) },
+  };
+}
+
+export function renameTagAndAssociation(dream: Dream, tag: Tag, newName: string): Partial<Dream> {
+  const changes = renameTag(dream, tag, newName);
+  return tag.kind === 'images'
+    ? { ...changes, associations: renameAssociation(dream.associations, tag.name, newName) }
+    : changes;
+}
+
+/**
+ * If both names have an association, their texts are joined. If the joined text would exceed the
+ * limit, both associations stay as they are.
+ */
+function renameAssociation(
+  associations: Dream['associations'],
+  name: string,
+  newName: string,
+): Dream['associations'] {
+  const isMatch = (image: string): boolean => isSameName(image, name) || isSameName(image, newName);
+  const entries = Object.entries(associations);
+  const joinedText = entries
+    .filter(([image, text]) => isMatch(image) && text !== '')
+    .map(([, text]) => text)
+    .join('\n\n');
+  if (countCodePoints(joinedText) > MAX_ASSOCIATION_LENGTH) {
+    return associations;
+  }
+  return Object.fromEntries(
+    entries.map(([image, text]) => (isMatch(image) ? [newName, joinedText] : [image, text])),
+  );
+}
+
+function excludeName(names: string[], excludedName: string): string[] {
+  return names.filter((name) => !isSameName(name, excludedName));
+}
