@@ -34,6 +34,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
           contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
         >
           {children}
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   title: { flex: 1 },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });
