@@ -1,0 +1,59 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { FileSharing } from '@/types/fileSharing';
+
+// An Android app can go on reading a shared file after the share sheet has closed.
+const TEMPORARY_FILE_LIFETIME_MS = 10 * 60_000;
+
+let deletionTimer: ReturnType<typeof setTimeout> | undefined;
+
+function getTemporaryDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+async function deleteTemporaryFiles(): Promise<void> {
+  const directory = getTemporaryDirectory();
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
+export const deviceFileSharing: FileSharing = {
+  deleteTemporaryFiles,
+
+  async shareZipFile(fileName, bytes) {
+    clearTimeout(deletionTimer);
+    try {
+      const file = new File(getTemporaryDirectory(), fileName);
+      file.create({ intermediates: true, overwrite: true });
+      file.write(bytes);
+      await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+    } catch (error) {
+      await deleteTemporaryFiles();
+      throw error;
+    }
+    // If this deletion fails, the next launch repeats it.
+    deletionTimer = setTimeout(
+      () => deleteTemporaryFiles().catch(() => undefined),
+      TEMPORARY_FILE_LIFETIME_MS,
+    );
+  },
+
+  async pickFile(maxByteCount) {
+    // No MIME type filter, because storage providers disagree about the type of a zip.
+    const { result: file } = await File.pickFileAsync();
+    if (file === null) {
+      return null;
+    }
+    try {
+      return { bytes: file.size > maxByteCount ? null : await file.bytes() };
+    } finally {
+      // iOS returns a copy in the app's own storage. Android returns the user's original.
+      if (Platform.OS === 'ios') {
+        file.delete();
+      }
+    }
+  },
+};

@@ -1,0 +1,13 @@
+export interface PickedFile {
+  /** Null if the file is larger than `maxByteCount`, in which case it was not read. */
+  bytes: Uint8Array | null;
+}
+
+/** The system share sheet and file picker. */
+export interface FileSharing {
+  /** Shares `bytes` as a temporary file. Resolves when the sheet closes, also if cancelled. */
+  shareZipFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Resolves to null if the user cancels. */
+  pickFile(maxByteCount: number): Promise<PickedFile | null>;
+  deleteTemporaryFiles(): Promise<void>;
+}
