@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, useToasts } from '@/components';
+import { Button, ThemedText, useToasts } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useRequestCodeMutation } from '@/queries/auth';
+import { spacing } from '@/theme';
 
 import { useCountdown } from './useCountdown';
 
@@ -13,21 +15,30 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
   const { showToast, showError } = useToasts();
   const requestCode = useRequestCodeMutation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
-  const isWaiting = remainingSeconds > 0;
 
   function handleCodeSent(): void {
     restartCountdown();
     showToast(t('auth.code.resent'));
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <ThemedText variant="bodySmall" color="textSecondary" align="center" style={styles.countdown}>
+        {t('auth.code.resendIn', { remainingSeconds })}
+      </ThemedText>
+    );
+  }
   return (
     <Button
       variant="text"
       size="small"
-      label={t(isWaiting ? 'auth.code.resendIn' : 'auth.code.resend', { remainingSeconds })}
-      disabled={isWaiting}
+      label={t('auth.code.resend')}
       isLoading={requestCode.isPending}
       onPress={() => requestCode.mutate(email, { onSuccess: handleCodeSent, onError: showError })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

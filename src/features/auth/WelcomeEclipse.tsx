@@ -20,7 +20,7 @@ const ORBIT_RADIUS = 42;
 const EMBLEM_SIZE = 16;
 const EMBLEM_CLEARANCE_ANGLE = 0.027;
 const RAY_COUNT = 80;
-const RAY_START_RADIUS = 24.5;
+const RAY_START_RADIUS = 24;
 const RAY_LENGTHS = [8, 2.5, 4.5, 2.5];
 
 const PERSONA_IDS: PersonaId[] = ['wise', 'shadow', 'anima', 'child', 'mirror'];
@@ -61,7 +61,7 @@ export function WelcomeEclipse({ size }: { size: number }): ReactNode {
       <EclipseMark size={size * 0.78} />
       <Animated.View style={[StyleSheet.absoluteFill, entranceStyle]}>
         <Svg width={size} height={size} viewBox="0 0 100 100" fill="none" strokeLinecap="round">
-          <Path d={RAYS_PATH} stroke={colors.eclipseCrescent} strokeWidth={0.25} opacity={0.7} />
+          <Path d={RAYS_PATH} stroke={colors.eclipseCrescent} strokeWidth={0.3} opacity={0.85} />
           <Path d={ORBIT_PATH} stroke={colors.star} strokeWidth={0.25} opacity={0.35} />
         </Svg>
         {PERSONA_IDS.map((personaId, index) => {

@@ -2,7 +2,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation, type TranslationKey } from '@/i18n';
-import { ApiError, type ApiErrorCode } from '@/services/ApiError';
+import { ApiError, hasErrorCode, type ApiErrorCode } from '@/services/ApiError';
 import { getErrorMessage } from '@/services/getErrorMessage';
 
 import { normalizeEmail, normalizePassword } from './credentials';
@@ -53,7 +53,11 @@ export function useAuthForm({
     if (fieldError) {
       setError(fieldError.name, { message: t(fieldError.messageKey) }, { shouldFocus: true });
     } else {
-      setError('root', { message: getErrorMessage(error, t) });
+      // These requests are quick, so a timeout means that the server is unreachable.
+      const message = hasErrorCode(error, 'timeout')
+        ? t('errors.needsConnection')
+        : getErrorMessage(error, t);
+      setError('root', { message });
     }
   }
 

@@ -15,9 +15,11 @@ export function AccountCard(): ReactNode {
   return (
     <Card>
       <View style={styles.identity}>
-        <EclipseMark size={56} />
+        <EclipseMark size={48} />
         <View style={styles.texts}>
-          <ThemedText variant="bodyStrong">{email}</ThemedText>
+          <ThemedText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </ThemedText>
           <ThemedText variant="bodySmall" color="textSecondary">
             {t('settings.account.createdAt', { date: formatDate(new Date(createdAt), 'date') })}
           </ThemedText>
@@ -33,6 +35,6 @@ export function AccountCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
 });

@@ -30,6 +30,9 @@ export function usePasswordForm(onSaved: () => void): PasswordForm {
   const storePasswordHash = useStorePasswordHashMutation();
 
   async function savePassword(request: ApiSchemas['SetPasswordRequest']): Promise<void> {
+    if (!(await requestSignIn())) {
+      return;
+    }
     await setPassword.mutateAsync(request);
     try {
       await storePasswordHash.mutateAsync(request.password);
@@ -45,12 +48,9 @@ export function usePasswordForm(onSaved: () => void): PasswordForm {
       invalid_credentials: { name: 'password', messageKey: 'settings.password.wrongPassword' },
     },
     async onSubmit({ password, newPassword }) {
-      if (!(await requestSignIn())) {
-        return;
-      }
       if (needsCurrentPassword) {
         await savePassword({ password: newPassword, currentPassword: password });
-      } else {
+      } else if (await requestSignIn()) {
         await requestCode(email, () => setPendingPassword(newPassword));
       }
     },

@@ -42,7 +42,6 @@ export function AgeGateScreen({ navigation }: SignedOutRouteProps<'AgeGate'>): R
           label={t('auth.fields.birthYear')}
           placeholder={t('auth.fields.birthYearPlaceholder')}
           autoFocus
-          autoComplete="birthdate-year"
           inputMode="numeric"
           maxLength={4}
           onSubmitEditing={() => submitForm()}

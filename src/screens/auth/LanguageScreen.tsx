@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, RowGroup, Screen, ScrollContent, useToasts } from '@/components';
 import { usePreferences } from '@/contexts/PreferencesContext';
@@ -25,7 +26,7 @@ export function LanguageScreen({ onSelectLocale }: LanguageScreenProps): ReactNo
 
   return (
     <Screen hasStars title={t('auth.language.title')}>
-      <ScrollContent footer={<Button label={t('common.continue')} onPress={confirmSelection} />}>
+      <ScrollContent>
         <LanguageOptions onSelect={onSelectLocale} />
         <RowGroup>
           <CrisisRegionRow />
@@ -33,7 +34,13 @@ export function LanguageScreen({ onSelectLocale }: LanguageScreenProps): ReactNo
         <RowGroup>
           <JournalLocationRow />
         </RowGroup>
+        {/* Not pinned, so that a small screen scrolls past the rows above. */}
+        <Button label={t('common.continue')} onPress={confirmSelection} style={styles.button} />
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: 'auto' },
+});

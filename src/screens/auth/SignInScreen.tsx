@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Screen, ScrollContent } from '@/components';
 import { CurrentPasswordField } from '@/features/auth/CurrentPasswordField';
@@ -38,7 +38,9 @@ export function SignInScreen({ navigation }: SignedOutRouteProps<'SignIn'>): Rea
           title={t('auth.signIn.title')}
           message={t('auth.signIn.message')}
         />
-        <SignInMethodChips form={form} />
+        <View style={styles.methods}>
+          <SignInMethodChips form={form} />
+        </View>
         <EmailField
           control={form.control}
           hint={hasPasswordField ? undefined : t('auth.signIn.codeHint')}
@@ -73,3 +75,7 @@ export function SignInScreen({ navigation }: SignedOutRouteProps<'SignIn'>): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  methods: { alignSelf: 'center', maxWidth: '100%' },
+});

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ActionRow, RowGroup, ScrollContent, TabScreen } from '@/components';
 import { JournalLocationRow } from '@/features/auth/JournalLocationRow';
 import { useSignOut } from '@/features/auth/useSignOut';
+import { EncryptionRow } from '@/features/encryption/EncryptionRow';
+import { BiometricLockRow } from '@/features/lock/BiometricLockRow';
 import { CrisisRegionRow } from '@/features/safety/CrisisRegionRow';
 import { useCrisisSheet } from '@/features/safety/CrisisSheetProvider';
 import { AccountCard } from '@/features/settings/AccountCard';
@@ -11,6 +13,7 @@ import { LanguageRow } from '@/features/settings/LanguageRow';
 import { LegalPageRow } from '@/features/settings/LegalPageRow';
 import { PasswordRow } from '@/features/settings/PasswordRow';
 import { ThemeRow } from '@/features/settings/ThemeRow';
+import { PlanSection } from '@/features/subscription/PlanSection';
 import { useTranslation } from '@/i18n';
 
 export function SettingsScreen(): ReactNode {
@@ -21,12 +24,15 @@ export function SettingsScreen(): ReactNode {
     <TabScreen title={t('common.tabs.Settings')} subtitle={t('settings.subtitle')} tint="child">
       <ScrollContent>
         <AccountCard />
+        <PlanSection />
         <RowGroup title={t('settings.groups.general')}>
           <LanguageRow />
           <ThemeRow />
         </RowGroup>
         <RowGroup title={t('settings.groups.privacy')}>
           <PasswordRow />
+          <BiometricLockRow />
+          <EncryptionRow />
           <AiConsentRow />
         </RowGroup>
         <RowGroup title={t('settings.groups.journal')}>

@@ -66,12 +66,13 @@ it('returns to the typed email on Android back', async () => {
   expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
 });
 
-it('disables resending for 60 seconds', async () => {
+it('offers no resend for 60 seconds', async () => {
   await renderCodeEntry();
 
   advanceClock(59_000);
 
-  expect(await screen.findByRole('button', { name: 'Send a new code in 1 s' })).toBeDisabled();
+  expect(await screen.findByText('Send a new code in 1 s')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 });
 
 it('resends after 60 seconds and restarts the countdown', async () => {
@@ -82,7 +83,7 @@ it('resends after 60 seconds and restarts the countdown', async () => {
 
   await pressButton('Send a new code');
 
-  expect(await screen.findByRole('button', { name: 'Send a new code in 60 s' })).toBeDisabled();
+  expect(await screen.findByText('Send a new code in 60 s')).toBeOnTheScreen();
   expect(requestCodeSpy).toHaveBeenLastCalledWith({ email, locale: 'en' });
 });
 

@@ -44,15 +44,16 @@ describe('requesting a code', () => {
     expect(requestCodeSpy).toHaveBeenCalledTimes(1);
   });
 
-  it('says that it needs a connection when the server is unreachable', async () => {
-    jest
-      .spyOn(ApiClient.prototype, 'requestCode')
-      .mockRejectedValueOnce(new ApiError('network_error'));
+  it.each(['network_error', 'timeout'] as const)(
+    'says that it needs a connection after a %s',
+    async (errorCode) => {
+      jest.spyOn(ApiClient.prototype, 'requestCode').mockRejectedValueOnce(new ApiError(errorCode));
 
-    await requestCode(createUniqueEmail());
+      await requestCode(createUniqueEmail());
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('Needs connection.');
-  });
+      expect(await screen.findByRole('alert')).toHaveTextContent('Needs connection.');
+    },
+  );
 
   it('is disabled offline', async () => {
     const button = await screen.findByRole('button', { name: 'Email me a code' });
