@@ -1,5 +1,6 @@
 import type { AppDependencies } from '@/types/dependencies';
 
+import { browserFileSharing } from './browserFileSharing';
 import { localStorageStore } from './localStorageStore';
 import { deletePreviewDatabase, openPreviewDatabase } from './previewDatabase';
 import { webCrypto } from './webCrypto';
@@ -27,6 +28,7 @@ export function createPreviewDependencies(): PreviewDependencies {
     preferenceStore: localStorageStore,
     secureStore: localStorageStore,
     crypto: webCrypto,
+    fileSharing: browserFileSharing,
     billing: new FakeBilling(apiUrl, localStorageStore),
     biometrics: new FakeBiometrics(localStorageStore, (message) =>
       confirm(message) ? 'success' : 'failure',

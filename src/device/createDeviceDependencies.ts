@@ -7,6 +7,7 @@ import { createStoreBilling } from './createStoreBilling';
 import { deviceBiometrics } from './deviceBiometrics';
 import { deviceCrypto } from './deviceCrypto';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceFileSharing } from './deviceFileSharing';
 import { deviceScreenCapture } from './deviceScreenCapture';
 import { secureStore } from './secureStore';
 import { loadStoreBillingModule } from '../../modules/store-billing';
@@ -20,6 +21,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     preferenceStore: Storage,
     secureStore,
     crypto: deviceCrypto,
+    fileSharing: deviceFileSharing,
     billing: createStoreBilling(loadStoreBillingModule()),
     biometrics: deviceBiometrics,
     screenCapture: deviceScreenCapture,

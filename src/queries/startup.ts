@@ -11,7 +11,7 @@ interface StartupState {
 }
 
 export function useStartupQuery(): UseQueryResult<StartupState> {
-  const { preferenceStore, secureStore } = useDependencies();
+  const { fileSharing, preferenceStore, secureStore } = useDependencies();
   return useQuery({
     queryKey: ['startup'],
     queryFn: async () => {
@@ -19,6 +19,8 @@ export function useStartupQuery(): UseQueryResult<StartupState> {
         loadPreferences(preferenceStore),
         // An unreadable secure store costs a sign-in, and must not block the journal.
         secureStore.getItem(SESSION_TOKEN_KEY).catch(() => null),
+        // An export is plaintext, and its deletion timer does not survive a killed app.
+        fileSharing.deleteTemporaryFiles().catch(() => undefined),
       ]);
       // The iOS keychain outlives a reinstall, so a token without a journal is ignored.
       return { preferences, token: preferences.activeJournalId === null ? null : token };

@@ -5,6 +5,7 @@ import type { Biometrics } from './biometrics';
 import type { CryptoProvider } from './crypto';
 import type { SqlConnection } from './database';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { FileSharing } from './fileSharing';
 import type { KeyValueStore } from './keyValueStore';
 import type { ScreenCapture } from './screenCapture';
 
@@ -17,6 +18,7 @@ export interface AppDependencies {
   preferenceStore: KeyValueStore;
   secureStore: KeyValueStore;
   crypto: CryptoProvider;
+  fileSharing: FileSharing;
   billing: Billing;
   biometrics: Biometrics;
   screenCapture: ScreenCapture;

@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/types/dependencies';
 import { FakeBilling } from '@dev/fakes/FakeBilling';
 import { FakeBiometrics } from '@dev/fakes/FakeBiometrics';
 import { FakeDateTimePicker } from '@dev/fakes/FakeDateTimePicker';
+import { FakeFileSharing } from '@dev/fakes/FakeFileSharing';
 import { FakeScreenCapture } from '@dev/fakes/FakeScreenCapture';
 
 import { getTestApiUrl } from './devApi';
@@ -35,6 +36,7 @@ export function createTestDependencies() {
     preferenceStore: createMemoryStore(),
     secureStore,
     crypto: nodeCrypto,
+    fileSharing: new FakeFileSharing(),
     billing: new FakeBilling(getTestApiUrl(), secureStore),
     biometrics: new FakeBiometrics(secureStore),
     screenCapture: new FakeScreenCapture(),
