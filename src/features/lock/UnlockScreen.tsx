@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EclipseMark, Screen, ScrollContent, ThemedText } from '@/components';
+import { Button, EclipseMark, Screen, ScrollContent, ThemedText } from '@/components';
+import { useSignOut } from '@/features/auth/useSignOut';
 import { CrisisLink } from '@/features/safety/CrisisLink';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useTranslation } from '@/i18n';
@@ -19,6 +20,7 @@ interface UnlockScreenProps {
 export function UnlockScreen({ onUnlock }: UnlockScreenProps): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const signOut = useSignOut();
   const authentication = useAuthentication('unlock', onUnlock);
   const { fallbackKind } = authentication;
   // Back leaves the app. It must not reach the navigator below.
@@ -41,7 +43,16 @@ export function UnlockScreen({ onUnlock }: UnlockScreenProps): ReactNode {
           />
           {fallbackKind && <ForgotSecretButton kind={fallbackKind} />}
         </View>
-        <CrisisLink />
+        <View style={styles.links}>
+          <CrisisLink />
+          <Button
+            variant="text"
+            size="small"
+            icon="log-out"
+            label={t('auth.signOut.action')}
+            onPress={signOut}
+          />
+        </View>
       </ScrollContent>
     </Screen>
   );
@@ -49,5 +60,6 @@ export function UnlockScreen({ onUnlock }: UnlockScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   mark: { alignItems: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, Screen, ScrollContent, useDialogs } from '@/components';
-import { EncryptionHeader } from '@/features/encryption/EncryptionHeader';
+import { FormHeading } from '@/features/auth/FormHeading';
 import { EncryptionLimits } from '@/features/encryption/EncryptionLimits';
 import { PassphraseActions } from '@/features/encryption/PassphraseActions';
 import { PendingVacuumNotice } from '@/features/encryption/PendingVacuumNotice';
@@ -34,7 +34,8 @@ export function EncryptionScreen({ navigation }: RouteProps<'Encryption'>): Reac
       <ScrollContent
         footer={!keyRecord && <Button label={t('encryption.enable.action')} onPress={startSetup} />}
       >
-        <EncryptionHeader
+        <FormHeading
+          icon="shield"
           title={t(`encryption.${status}.title`)}
           message={t(`encryption.${status}.message`)}
         />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Screen, ScrollContent } from '@/components';
-import { EncryptionHeader } from '@/features/encryption/EncryptionHeader';
+import { FormHeading } from '@/features/auth/FormHeading';
 import { NewPassphraseForm } from '@/features/encryption/NewPassphraseForm';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
@@ -10,9 +10,10 @@ export function NewPassphraseScreen({ navigation, route }: RouteProps<'NewPassph
   const { t } = useTranslation();
   const { action } = route.params;
   return (
-    <Screen onBack={navigation.goBack}>
+    <Screen hasStars onBack={navigation.goBack}>
       <ScrollContent>
-        <EncryptionHeader
+        <FormHeading
+          icon="key"
           title={t(`encryption.${action}.title`)}
           message={t('encryption.form.message')}
         />
