@@ -22,11 +22,11 @@ interface ComposerProps {
   ref: Ref<ComposerHandle>;
   conversation: Conversation;
   initialText: string;
-  onSend: MessageSender['sendMessage'];
+  sender: MessageSender;
 }
 
 /** Owns the draft's state, so that typing renders nothing outside it. */
-export function Composer({ ref, conversation, initialText, onSend }: ComposerProps): ReactNode {
+export function Composer({ ref, conversation, initialText, sender }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -46,7 +46,11 @@ export function Composer({ ref, conversation, initialText, onSend }: ComposerPro
 
   return (
     <View style={styles.composer}>
-      <ComposerStatus conversation={conversation} length={countCodePoints(body)} />
+      <ComposerStatus
+        conversation={conversation}
+        length={countCodePoints(body)}
+        hasCrisisSignal={sender.hasCrisisSignalToday}
+      />
       <View
         style={[
           styles.frame,
@@ -69,7 +73,7 @@ export function Composer({ ref, conversation, initialText, onSend }: ComposerPro
           variant="primary"
           accessibilityLabel={t('dialogue.composer.send')}
           disabled={body === ''}
-          onPress={() => onSend(body, () => changeText(''))}
+          onPress={() => sender.sendMessage(body, () => changeText(''))}
         />
       </View>
     </View>

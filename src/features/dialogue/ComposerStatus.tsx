@@ -19,10 +19,15 @@ interface ComposerStatusProps {
   conversation: Conversation;
   /** The draft's length in code points. */
   length: number;
+  hasCrisisSignal: boolean;
 }
 
 /** Notices and counts above the input. They scroll if large text or the keyboard leaves no room. */
-export function ComposerStatus({ conversation, length }: ComposerStatusProps): ReactNode {
+export function ComposerStatus({
+  conversation,
+  length,
+  hasCrisisSignal,
+}: ComposerStatusProps): ReactNode {
   const { t, formatDate } = useTranslation();
   const { showError } = useToasts();
   const plan = usePlan();
@@ -35,6 +40,7 @@ export function ComposerStatus({ conversation, length }: ComposerStatusProps): R
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="always"
+      style={styles.status}
       contentContainerStyle={styles.content}
     >
       {isOffline && (
@@ -47,7 +53,13 @@ export function ComposerStatus({ conversation, length }: ComposerStatusProps): R
           />
         </Notice>
       )}
-      {restriction && <RestrictionNotice conversation={conversation} restriction={restriction} />}
+      {restriction && (
+        <RestrictionNotice
+          conversation={conversation}
+          restriction={restriction}
+          hasCrisisSignal={hasCrisisSignal}
+        />
+      )}
       <View style={styles.counts}>
         {!restriction && count <= LOW_MESSAGE_COUNT && (
           <ThemedText variant="caption" color="textSecondary">
@@ -68,6 +80,7 @@ export function ComposerStatus({ conversation, length }: ComposerStatusProps): R
 }
 
 const styles = StyleSheet.create({
+  status: { flexGrow: 0 },
   content: { gap: spacing.xs, paddingBottom: spacing.xs },
   counts: { paddingHorizontal: spacing.lg },
 });

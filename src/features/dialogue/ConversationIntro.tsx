@@ -10,7 +10,7 @@ import { AiNotice } from './AiNotice';
 import { useSourceLink } from './useSourceLink';
 
 const QUESTION_KEYS = ['first', 'second', 'third'] as const;
-const EMBLEM_HEIGHT_FRACTION = 0.18;
+const MIN_WINDOW_HEIGHT_FOR_EMBLEM = 700;
 
 interface ConversationIntroProps {
   conversation: Conversation;
@@ -34,7 +34,9 @@ export function ConversationIntro({
     <View style={styles.intro}>
       {isNew && (
         <View style={styles.persona}>
-          <PersonaEmblem personaId={personaId} size={height * EMBLEM_HEIGHT_FRACTION} />
+          {height >= MIN_WINDOW_HEIGHT_FOR_EMBLEM && (
+            <PersonaEmblem personaId={personaId} size={152} />
+          )}
           <ThemedText variant="heading" align="center">
             {t(`personas.${personaId}.description`)}
           </ThemedText>
@@ -63,7 +65,7 @@ export function ConversationIntro({
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  persona: { alignItems: 'center', marginBottom: spacing.md },
+  persona: { alignItems: 'center', marginBottom: spacing.md, paddingHorizontal: spacing.lg },
   sourceLink: { alignSelf: 'center' },
   question: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   questionText: { flex: 1 },

@@ -24,7 +24,7 @@ export function ConversationThread({
   const { bottom } = useSafeAreaInsets();
   const composerRef = useRef<ComposerHandle>(null);
   const draftQuery = useInitialDraftQuery({ kind: 'message', ownerId: conversation.id });
-  const { sendMessage, retryMessage } = useMessageSender(conversation, (message) =>
+  const sender = useMessageSender(conversation, (message) =>
     composerRef.current?.restoreMessage(message),
   );
 
@@ -51,7 +51,7 @@ export function ConversationThread({
             <MessageList
               conversation={conversation}
               highlightedMessageId={highlightedMessageId}
-              onRetry={retryMessage}
+              onRetry={sender.retryMessage}
               onEdit={editMessage}
               onChooseQuestion={insertQuestion}
             />
@@ -60,7 +60,7 @@ export function ConversationThread({
                 ref={composerRef}
                 conversation={conversation}
                 initialText={initialText}
-                onSend={sendMessage}
+                sender={sender}
               />
             )}
           </View>

@@ -6,10 +6,13 @@ import { useTranslation } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
 const INITIAL_ROW_COUNT = 12;
-const SHOW_LATEST_BUTTON_OFFSET = 600;
+const NEAR_BOTTOM_OFFSET = 120;
 
 // Follows a new row from near the bottom, and otherwise keeps the reader's position.
-const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const VISIBLE_CONTENT_POSITION = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: NEAR_BOTTOM_OFFSET,
+};
 
 interface InvertedListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -38,7 +41,7 @@ export function InvertedList<Item extends { id: string }>({
 
   useEffect(() => {
     if (scrollKey !== undefined) {
-      listRef.current?.scrollToOffset({ offset: 0 });
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [scrollKey]);
 
@@ -56,7 +59,8 @@ export function InvertedList<Item extends { id: string }>({
         ref={listRef}
         inverted
         initialNumToRender={initialIndex + INITIAL_ROW_COUNT}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        // Off near the bottom, where it would shift a short list each time its last row grows.
+        maintainVisibleContentPosition={isFarFromBottom ? VISIBLE_CONTENT_POSITION : undefined}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         // On Android, clipping breaks text selection.
@@ -65,7 +69,7 @@ export function InvertedList<Item extends { id: string }>({
         onContentSizeChange={() => isInitialScrollDue.current && scheduleInitialScroll()}
         onScrollToIndexFailed={scheduleInitialScroll}
         onScroll={({ nativeEvent }) =>
-          setIsFarFromBottom(nativeEvent.contentOffset.y > SHOW_LATEST_BUTTON_OFFSET)
+          setIsFarFromBottom(nativeEvent.contentOffset.y > NEAR_BOTTOM_OFFSET)
         }
         {...listProps}
       />

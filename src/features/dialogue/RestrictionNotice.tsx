@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button, Notice, type IconName } from '@/components';
 import { CrisisLink } from '@/features/safety/CrisisLink';
-import { useCrisisSignal } from '@/features/safety/useCrisisSignal';
 import { usePlan } from '@/features/subscription/usePlan';
 import { useTranslation, type TranslationKey } from '@/i18n';
 import type { Conversation } from '@/types/entities';
@@ -20,15 +19,16 @@ const NOTICES: Record<SendRestriction, { icon: IconName; messageKey: Translation
 interface RestrictionNoticeProps {
   conversation: Conversation;
   restriction: SendRestriction;
+  hasCrisisSignal: boolean;
 }
 
 export function RestrictionNotice({
   conversation,
   restriction,
+  hasCrisisSignal,
 }: RestrictionNoticeProps): ReactNode {
   const { t, formatDate } = useTranslation();
   const { limits, messagesResetAt } = usePlan();
-  const { hasCrisisSignalToday } = useCrisisSignal();
   const openPersonaSwitch = usePersonaSwitch(conversation);
   const { icon, messageKey } = NOTICES[restriction];
   const values = { time: formatDate(messagesResetAt, 'time'), maxLength: limits.maxMessageLength };
@@ -42,7 +42,7 @@ export function RestrictionNotice({
           onPress={openPersonaSwitch}
         />
       )}
-      {hasCrisisSignalToday && <CrisisLink />}
+      {hasCrisisSignal && <CrisisLink />}
     </Notice>
   );
 }

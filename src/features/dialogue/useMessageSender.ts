@@ -28,6 +28,7 @@ import { useGuardedAction } from './useGuardedAction';
 import { useReplyRequest } from './useReplyRequest';
 
 export interface MessageSender {
+  hasCrisisSignalToday: boolean;
   /** Calls `clearDraft` only for a stop command, or once `body` is stored as a message. */
   sendMessage(body: string, clearDraft: () => void): void;
   retryMessage(message: Message): void;
@@ -54,9 +55,12 @@ export function useMessageSender(
   const runAction = useGuardedAction((action: () => Promise<void>) => action());
 
   function showRestriction(message: OutgoingMessage, restriction: SendRestriction): void {
+    // The crisis sheet and the composer's notice answer this message, with no error on top.
+    if (message.safetyFlag) {
+      return;
+    }
     const reason = getPaywallReason(restriction, countCodePoints(message.body), premiumLimits);
-    const hasCrisisSignal = message.safetyFlag || hasCrisisSignalToday;
-    if (reason && !hasCrisisSignal && navigation.isFocused()) {
+    if (reason && !hasCrisisSignalToday && navigation.isFocused()) {
       navigation.navigate('Paywall', { reason });
     } else {
       showErrorMessage(t('dialogue.composer.notSent'));
@@ -120,6 +124,7 @@ export function useMessageSender(
   }
 
   return {
+    hasCrisisSignalToday,
     sendMessage: (body, clearDraft) => runAction(() => sendMessage(body, clearDraft)),
     retryMessage: (message) => runAction(() => retryMessage(message)),
   };

@@ -15,6 +15,10 @@ export function PersonaPickerScreen({ navigation, route }: RouteProps<'PersonaPi
   const origin = route.params?.origin;
 
   const openConversation = useGuardedAction(async ({ personaId, isLocked }: PersonaChoice) => {
+    // A tap during the closing transition would delete the new conversation, which is still empty.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (isLocked) {
       return navigation.navigate('Paywall', { reason: 'persona' });
     }
