@@ -1,3 +1,4 @@
+import { buildConversation, buildMessage } from '@dev/factories';
 import { buildSampleJournal } from '@dev/sampleJournal';
 import { buildAssociationJournal } from '@tests/support/associationJournal';
 
@@ -57,3 +58,25 @@ test('Remember', async ({ app, appLocale, page, t }) => {
   await expect(page.getByRole('radio')).toHaveCount(3);
   await app.captureScreen('memory-remember');
 });
+
+for (const [state, body, visibleKey] of [
+  ['loading', '#stall', 'memory.suggestions.loading'],
+  ['error', '#fail', 'errors.server'],
+  ['candidates', 'I keep postponing the call', 'memory.suggestions.introduction'],
+] as const) {
+  test(`suggestions: ${state}`, async ({ app, page, t }) => {
+    const conversation = buildConversation();
+    const message = buildMessage({ conversationId: conversation.id, body });
+    const reply = buildMessage({
+      conversationId: conversation.id,
+      role: 'persona',
+      personaId: 'mirror',
+    });
+    await app.openSignedInApp({
+      journal: { conversations: [conversation], messages: [message, reply] },
+    });
+    await app.pressButton('dialogue.list.endAndReflect');
+    await expect(page.getByText(t(visibleKey))).toBeVisible();
+    await app.captureScreen(`memory-suggestions-${state}`);
+  });
+}

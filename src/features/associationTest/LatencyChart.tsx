@@ -11,6 +11,7 @@ import type { AssociationItem } from '@/types/entities';
 import { formatLatency } from './resultTexts';
 
 const CHART_HEIGHT = 132;
+const SCALE_MARGIN_RATIO = 1.05;
 const MIN_BAR_HEIGHT = 3;
 const SLOT_PERCENT = 100 / WORDS_PER_LIST;
 const BAR_GAP_PERCENT = 1.8;
@@ -27,7 +28,7 @@ export function LatencyChart({ items, thresholdMs }: LatencyChartProps): ReactNo
   const { t } = localization;
   const { colors } = useTheme();
   const maxLatencyMs = Math.max(0, ...items.map(({ latencyMs }) => latencyMs));
-  const scaleMs = Math.max(1, maxLatencyMs, thresholdMs ?? 0);
+  const scaleMs = SCALE_MARGIN_RATIO * Math.max(1, maxLatencyMs, thresholdMs ?? 0);
   const longest = formatLatency(maxLatencyMs, localization);
 
   function getY(latencyMs: number): number {

@@ -22,7 +22,7 @@ export function RecurringWordsCard(): ReactNode {
     return isError && <ErrorState onRetry={refetch} />;
   }
   return (
-    <Card style={{ backgroundColor: colors.accentTint }}>
+    <Card style={{ borderColor: colors.accent }}>
       <ThemedText role="heading" variant="heading">
         {t('associationTest.recurring.title')}
       </ThemedText>

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Button, TextField } from '@/components';
 import { useIsLocked } from '@/features/lock/LockContext';
 import { useTranslation } from '@/i18n';
-import { spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 const MAX_RESPONSE_LENGTH = 80;
 
@@ -60,5 +60,5 @@ export function ResponseField({ response, onChange, onSubmit }: ResponseFieldPro
 }
 
 const styles = StyleSheet.create({
-  button: { margin: spacing.xs },
+  button: { margin: spacing.xs, borderRadius: radii.input - spacing.xs },
 });

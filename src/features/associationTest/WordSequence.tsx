@@ -66,7 +66,7 @@ export function WordSequence({ session, stimuli, onComplete }: WordSequenceProps
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.word}
+        contentContainerStyle={styles.wordArea}
       >
         <ThemedText
           role="heading"
@@ -74,6 +74,7 @@ export function WordSequence({ session, stimuli, onComplete }: WordSequenceProps
           align="center"
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={styles.word}
         >
           {word}
         </ThemedText>
@@ -88,5 +89,6 @@ export function WordSequence({ session, stimuli, onComplete }: WordSequenceProps
 const styles = StyleSheet.create({
   container: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
   status: { flexDirection: 'row', justifyContent: 'space-between' },
-  word: { flexGrow: 1, justifyContent: 'center' },
+  wordArea: { flexGrow: 1, justifyContent: 'center' },
+  word: { fontSize: 52, lineHeight: 68 },
 });

@@ -34,7 +34,7 @@ export const MemoryItemCard = memo(function MemoryItemCard({
     <Card style={styles.card}>
       <View style={[styles.row, styles.header]}>
         <Icon name={isShared ? 'eye' : 'eye-off'} size={14} color={sharingColor} />
-        <ThemedText variant="caption" color={sharingColor} style={styles.sharing}>
+        <ThemedText variant="caption" color={sharingColor} style={styles.flexibleText}>
           {t(isShared ? 'memory.item.shared' : 'memory.item.notShared')}
         </ThemedText>
         {item.isAiGenerated && <AiLabel />}
@@ -45,7 +45,9 @@ export const MemoryItemCard = memo(function MemoryItemCard({
       <MemoryItemText item={item} />
       {item.isWithheld && <Notice icon="eye-off" message={t('memory.item.withheld')} />}
       <View style={styles.row}>
-        <SourceLink item={item} />
+        <View style={styles.flexibleText}>
+          <SourceLink item={item} />
+        </View>
         <View style={styles.actions}>
           {item.isAiGenerated && !item.isUnreadable && (
             <ReportButton kind={item.kind} text={item.text} />
@@ -74,6 +76,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   header: { columnGap: spacing.sm, marginBottom: spacing.sm },
-  sharing: { flexGrow: 1, flexBasis: 80 },
+  flexibleText: { flexGrow: 1, flexBasis: 120 },
   actions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -spacing.md },
 });
