@@ -48,7 +48,7 @@ export function ContactRow({
     <>
       <View style={styles.row}>
         <View style={styles.address}>
-          <ThemedText selectable variant="heading">
+          <ThemedText selectable variant="bodyStrong" style={styles.addressText}>
             {address}
           </ThemedText>
           {caption !== undefined && (
@@ -75,5 +75,6 @@ export function ContactRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   address: { flexGrow: 1, flexShrink: 1 },
-  button: { minWidth: 104 },
+  addressText: { fontSize: 18 },
+  button: { minWidth: 116 },
 });
