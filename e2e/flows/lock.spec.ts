@@ -1,0 +1,38 @@
+import { buildMemoryItem } from '@dev/factories';
+
+import { expect, test } from '../support/fixtures';
+import {
+  acceptNextBiometricPrompt,
+  backgroundApp,
+  enableEncryption,
+  enableLock,
+  PASSWORD,
+  submitPassphrase,
+} from '../support/lockSteps';
+
+test('an encrypted journal opens with its passphrase after a reload', async ({ app, page, t }) => {
+  const memoryItem = buildMemoryItem();
+  await app.openSignedInApp({ journal: { memoryItems: [memoryItem] } });
+  await enableEncryption({ app, page, t });
+
+  await page.reload();
+  await submitPassphrase(app);
+
+  await app.openTab('Reflection');
+  await expect(page.getByText(memoryItem.text)).toBeVisible();
+});
+
+test('unlocking returns to the same scroll position', async ({ app, page, t }) => {
+  await app.openSignedInApp({ account: { password: PASSWORD } });
+  await enableLock({ app, page, t });
+  const lastFootnote = page.getByText(t('auth.disclaimer'));
+  await lastFootnote.scrollIntoViewIfNeeded();
+  await backgroundApp(page);
+  await page.getByText(t('lock.biometrics.failure')).waitFor();
+  await expect(lastFootnote).toBeHidden();
+
+  acceptNextBiometricPrompt(page);
+  await app.pressButton('lock.biometrics.action');
+
+  await expect(lastFootnote).toBeInViewport();
+});
