@@ -1,4 +1,8 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { BackupRoutes } from '@/navigation/routes/backup';
 
-export const backupScreens: Partial<ScreenComponents<BackupRoutes>> = {};
+import { RestoreScreen } from './RestoreScreen';
+
+export const backupScreens: ScreenComponents<BackupRoutes> = {
+  Restore: RestoreScreen,
+};

@@ -1,0 +1,56 @@
+import { format } from 'date-fns/format';
+
+import { useDialogs, useToasts } from '@/components';
+import { useDatabase } from '@/contexts/DatabaseContext';
+import { useDependencies } from '@/contexts/DependenciesContext';
+import { useAccount } from '@/contexts/SessionContext';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useTranslation } from '@/i18n';
+import { useUpdateUserSettingsMutation } from '@/queries/userSettings';
+import { getCurrentInstant } from '@/utils/dates';
+
+import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_MEGABYTES } from '../archive/archiveFormat';
+import { MessageDialog } from '../MessageDialog';
+import { useProgressDialog } from '../useProgressDialog';
+import { exportJournal } from './exportJournal';
+
+/** The returned function builds the export, opens the share sheet and reports any problem. */
+export function useExport(): () => Promise<void> {
+  const localization = useTranslation();
+  const { t } = localization;
+  const database = useDatabase();
+  const account = useAccount();
+  const { fileSharing } = useDependencies();
+  const { showDialog } = useDialogs();
+  const { showErrorMessage } = useToasts();
+  const runWithProgress = useProgressDialog();
+  const settingsMutation = useUpdateUserSettingsMutation();
+
+  function showWarning(message: string): Promise<void> {
+    const title = t('backup.export.warningTitle');
+    return showDialog((close) => <MessageDialog title={title} message={message} onClose={close} />);
+  }
+
+  async function shareExport(): Promise<void> {
+    const { zipBytes, unreadableRowCount } = await runWithProgress(
+      t('backup.export.progress'),
+      (onProgress) => exportJournal(database, { account, localization, onProgress }),
+    );
+    const fileName = `umbral-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
+    await fileSharing.shareZipFile(fileName, zipBytes);
+    settingsMutation.mutate(
+      { lastExportedAt: getCurrentInstant() },
+      { onError: () => showErrorMessage(t('backup.export.dateNotSaved')) },
+    );
+    if (unreadableRowCount > 0) {
+      await showWarning(t('backup.export.unreadable', { count: unreadableRowCount }));
+    }
+    if (zipBytes.length > MAX_ARCHIVE_BYTES) {
+      await showWarning(t('backup.export.tooLarge', { megabytes: MAX_ARCHIVE_MEGABYTES }));
+    }
+  }
+
+  return useSingleFlight(() =>
+    shareExport().catch(() => showErrorMessage(t('backup.export.failed'))),
+  );
+}

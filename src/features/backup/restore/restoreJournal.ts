@@ -1,0 +1,53 @@
+import type { JournalDatabase } from '@/storage/JournalDatabase';
+
+import { extractJournalFile } from '../archive/extractJournalFile';
+import { parseJournalFile } from '../archive/parseJournalFile';
+import { countEntities, insertEntity, TABLE_NAMES, type Journal } from '../journalTables';
+import { scaleProgress, type ProgressListener } from '../progress';
+import { compareJournal, type JournalComparison } from './compareJournal';
+import { selectRestoredRows } from './selectRestoredRows';
+
+export interface RestorePreview {
+  exportedJournal: Journal;
+  comparison: JournalComparison;
+}
+
+/** Validates a zip and compares it with `database`, without writing. Throws an `ArchiveError`. */
+export async function previewRestore(
+  database: JournalDatabase,
+  zipBytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<RestorePreview> {
+  const exportedJournal = parseJournalFile(
+    await extractJournalFile(zipBytes, scaleProgress(onProgress, 0, 0.4)),
+  );
+  const comparison = await database.runTransaction((transaction) =>
+    compareJournal(transaction, exportedJournal, scaleProgress(onProgress, 0.7, 1)),
+  );
+  return { exportedJournal, comparison };
+}
+
+/** Inserts the missing rows in one transaction. The result's `missing` holds the inserted rows. */
+export function restoreJournal(
+  database: JournalDatabase,
+  exportedJournal: Journal,
+  selectedMemoryItemIds: ReadonlySet<string>,
+  onProgress?: ProgressListener,
+): Promise<JournalComparison> {
+  const onCompareProgress = scaleProgress(onProgress, 0, 0.2);
+  const onInsertProgress = scaleProgress(onProgress, 0.2, 1);
+  return database.runTransaction(async (transaction) => {
+    // A reply or a draft may have been stored since the preview.
+    const comparison = await compareJournal(transaction, exportedJournal, onCompareProgress);
+    const restoredRows = selectRestoredRows(comparison.missing, selectedMemoryItemIds);
+    const totalRowCount = countEntities(restoredRows);
+    let insertedRowCount = 0;
+    for (const table of TABLE_NAMES) {
+      for (const entity of restoredRows[table]) {
+        await insertEntity(transaction, table, entity);
+        onInsertProgress(++insertedRowCount / totalRowCount);
+      }
+    }
+    return { ...comparison, missing: restoredRows };
+  });
+}
