@@ -20,7 +20,8 @@ const FEATURES = [
   ['settings'],
   ['search', 'backup', 'reminders'],
   ['dialogue', 'dreams', 'associationTest'],
-  ['memory', 'lock', 'dictation'],
+  ['memory', 'dictation'],
+  ['lock'],
   ['encryption', 'subscription', 'auth'],
   ['safety'],
 ];

@@ -7,13 +7,17 @@ import { webCrypto } from './webCrypto';
 import { FakeBilling } from '../fakes/FakeBilling';
 import { FakeBiometrics } from '../fakes/FakeBiometrics';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
+import { FakeReminderScheduler } from '../fakes/FakeReminderScheduler';
 import { FakeScreenCapture } from '../fakes/FakeScreenCapture';
+import { FakeSpeechRecognizer } from '../fakes/FakeSpeechRecognizer';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8000';
 
 export interface PreviewDependencies extends AppDependencies {
   billing: FakeBilling;
   biometrics: FakeBiometrics;
+  reminderScheduler: FakeReminderScheduler;
+  speechRecognizer: FakeSpeechRecognizer;
 }
 
 export function createPreviewDependencies(): PreviewDependencies {
@@ -28,6 +32,10 @@ export function createPreviewDependencies(): PreviewDependencies {
     preferenceStore: localStorageStore,
     secureStore: localStorageStore,
     crypto: webCrypto,
+    reminderScheduler: new FakeReminderScheduler(),
+    speechRecognizer: new FakeSpeechRecognizer(
+      'I was walking along a river at dusk, and someone called my name from the other bank.',
+    ),
     fileSharing: browserFileSharing,
     billing: new FakeBilling(apiUrl, localStorageStore),
     biometrics: new FakeBiometrics(localStorageStore, (message) =>

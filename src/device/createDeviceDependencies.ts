@@ -8,7 +8,9 @@ import { deviceBiometrics } from './deviceBiometrics';
 import { deviceCrypto } from './deviceCrypto';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFileSharing } from './deviceFileSharing';
+import { deviceReminderScheduler } from './deviceReminderScheduler';
 import { deviceScreenCapture } from './deviceScreenCapture';
+import { deviceSpeechRecognizer } from './deviceSpeechRecognizer';
 import { secureStore } from './secureStore';
 import { loadStoreBillingModule } from '../../modules/store-billing';
 
@@ -21,6 +23,8 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     preferenceStore: Storage,
     secureStore,
     crypto: deviceCrypto,
+    reminderScheduler: deviceReminderScheduler,
+    speechRecognizer: deviceSpeechRecognizer,
     fileSharing: deviceFileSharing,
     billing: createStoreBilling(loadStoreBillingModule()),
     biometrics: deviceBiometrics,

@@ -7,7 +7,9 @@ import type { SqlConnection } from './database';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileSharing } from './fileSharing';
 import type { KeyValueStore } from './keyValueStore';
+import type { ReminderScheduler } from './reminderScheduler';
 import type { ScreenCapture } from './screenCapture';
+import type { SpeechRecognizer } from './speechRecognizer';
 
 /** Everything that an entry point hands to `App`: the server's address and the native modules. */
 export interface AppDependencies {
@@ -18,6 +20,8 @@ export interface AppDependencies {
   preferenceStore: KeyValueStore;
   secureStore: KeyValueStore;
   crypto: CryptoProvider;
+  reminderScheduler: ReminderScheduler;
+  speechRecognizer: SpeechRecognizer;
   fileSharing: FileSharing;
   billing: Billing;
   biometrics: Biometrics;

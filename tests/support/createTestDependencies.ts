@@ -7,7 +7,9 @@ import { FakeBilling } from '@dev/fakes/FakeBilling';
 import { FakeBiometrics } from '@dev/fakes/FakeBiometrics';
 import { FakeDateTimePicker } from '@dev/fakes/FakeDateTimePicker';
 import { FakeFileSharing } from '@dev/fakes/FakeFileSharing';
+import { FakeReminderScheduler } from '@dev/fakes/FakeReminderScheduler';
 import { FakeScreenCapture } from '@dev/fakes/FakeScreenCapture';
+import { FakeSpeechRecognizer } from '@dev/fakes/FakeSpeechRecognizer';
 
 import { getTestApiUrl } from './devApi';
 import { nodeCrypto } from './nodeCrypto';
@@ -36,6 +38,8 @@ export function createTestDependencies() {
     preferenceStore: createMemoryStore(),
     secureStore,
     crypto: nodeCrypto,
+    reminderScheduler: new FakeReminderScheduler(),
+    speechRecognizer: new FakeSpeechRecognizer(),
     fileSharing: new FakeFileSharing(),
     billing: new FakeBilling(getTestApiUrl(), secureStore),
     biometrics: new FakeBiometrics(secureStore),
