@@ -98,6 +98,8 @@ function useDreamMutation<Variables>(
   return useMutation({
     mutationFn: (variables) => writeChanges(database, variables),
     async onSuccess() {
+      // Invalidation alone would let a first scan finish with the pages that it has already read.
+      await queryClient.cancelQueries({ queryKey: TAGS_KEY });
       await queryClient.invalidateQueries({ queryKey: DETAIL_KEY });
       // Not awaited, so that a save takes as long in a large journal as in a small one.
       void queryClient.invalidateQueries({ queryKey: LIST_KEY });

@@ -36,6 +36,9 @@ export function AssociationFields({
   });
   useEffect(() => handleMount(), []);
 
+  // Removing a row can resolve another row's duplicate image.
+  useEffect(() => void form.trigger('associations'), [form, fields.length]);
+
   async function removeAssociation(index: number): Promise<void> {
     const isConfirmed =
       form.getValues(`associations.${index}.text`).trim() === '' ||

@@ -24,7 +24,10 @@ export function AssociationRow({ form, index, onRemove }: AssociationRowProps): 
       <FormField
         control={form.control}
         name={`associations.${index}.image`}
-        rules={{ validate: (_image, { associations }) => getImageError(associations, index, t) }}
+        rules={{
+          deps: 'associations',
+          validate: (_image, { associations }) => getImageError(associations, index, t),
+        }}
         label={t('dreams.tags.images.name')}
         aria-label={t('dreams.associations.numberedImage', { position })}
         placeholder={t('dreams.associations.imagePlaceholder')}

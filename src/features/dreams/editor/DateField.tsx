@@ -3,8 +3,7 @@ import { max } from 'date-fns/max';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import { ActionRow, RowGroup, useDialogs } from '@/components';
-import { DateTimeDialog } from '@/components/overlays/DateTimeDialog';
+import { ActionRow, DateTimeDialog, RowGroup, useDialogs } from '@/components';
 import { useTranslation } from '@/i18n';
 import { parseCalendarDate, toCalendarDate } from '@/utils/dates';
 

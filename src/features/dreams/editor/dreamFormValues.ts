@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { DreamContent } from '@/storage/saveDreamContent';
 import type { CalendarDate } from '@/types/entities';
@@ -10,8 +10,8 @@ import { collapseWhitespace } from '../tags/tagNames';
 const formValuesSchema = z.object({
   narrative: z.string(),
   title: z.string(),
-  dreamDate: z.iso.date(),
-  mood: z.literal(MOODS),
+  dreamDate: z.string().date(),
+  mood: z.number().refine((mood) => MOODS.includes(mood)),
   associations: z.array(z.object({ image: z.string(), text: z.string() })),
 });
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipGroup, ProgressBar, QueryBoundary, ThemedText } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -30,14 +30,20 @@ export function PeriodFilter({ period, onChange, children }: PeriodFilterProps):
   }));
   return (
     <>
-      <View style={styles.chips}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipBar}
+        contentContainerStyle={styles.chips}
+      >
         <ChipGroup
           accessibilityLabel={t('patterns.period')}
           options={options}
           value={period}
           onChange={onChange}
         />
-      </View>
+      </ScrollView>
       <PeriodDreams key={period} period={period}>
         {children}
       </PeriodDreams>
@@ -63,6 +69,7 @@ function PeriodDreams({ period, children }: PeriodDreamsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  chipBar: { flexGrow: 0, flexShrink: 0 },
   chips: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   progress: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xxl },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Chip, ThemedText } from '@/components';
+import { Button, Chip, ThemedText } from '@/components';
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 import type { Dream } from '@/types/entities';
 
 import { SectionCard } from '../SectionCard';
@@ -22,14 +24,21 @@ export function TagSection({ dream }: { dream: Dream }): ReactNode {
           {dream[kind].map((name) => (
             <Chip key={name} label={name} onPress={() => openActionSheet({ kind, name })} />
           ))}
-          <Chip
+          <Button
+            variant="text"
+            size="small"
+            icon="plus"
             label={t('dreams.tags.add')}
             accessibilityLabel={t(`dreams.tags.${kind}.add`)}
-            trailingIcon="plus"
             onPress={() => openAddSheet(kind)}
+            style={styles.addButton}
           />
         </ChipRow>
       ))}
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  addButton: { paddingHorizontal: spacing.xs },
+});

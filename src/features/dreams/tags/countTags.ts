@@ -14,9 +14,12 @@ export interface TagCount extends Tag {
  */
 export function countTags(dreams: TaggedDream[], kind: Tag['kind']): TagCount[] {
   const tagsByKey = new Map<string, { name: string; dreamIds: Set<string> }>();
+  // Unicode normalization is the costly step, and most names repeat.
+  const keysByName = new Map<string, string>();
   for (const dream of dreams) {
     for (const name of listTagNames(dream, kind)) {
-      const key = normalizeText(name);
+      const key = keysByName.get(name) ?? normalizeText(name);
+      keysByName.set(name, key);
       const tag = tagsByKey.get(key) ?? { name, dreamIds: new Set() };
       tag.dreamIds.add(dream.id);
       tagsByKey.set(key, tag);

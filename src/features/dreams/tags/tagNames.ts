@@ -24,7 +24,8 @@ export function listTagNames(dream: TaggedDream, kind: Tag['kind']): string[] {
 }
 
 export function hasTag(dream: TaggedDream, tag: Tag): boolean {
-  return listTagNames(dream, tag.kind).some((name) => isSameName(name, tag.name));
+  const key = normalizeText(tag.name);
+  return listTagNames(dream, tag.kind).some((name) => normalizeText(name) === key);
 }
 
 /** Returns the dreamer's association to `image`, or an empty string. */
