@@ -1,4 +1,6 @@
 import type { ScreenComponents } from '@/navigation/routes';
 import type { SearchRoutes } from '@/navigation/routes/search';
 
-export const searchScreens: Partial<ScreenComponents<SearchRoutes>> = {};
+import { SearchScreen } from './SearchScreen';
+
+export const searchScreens: ScreenComponents<SearchRoutes> = { Search: SearchScreen };
