@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { DeletionNoticeProvider } from '@/features/backup/deletion/DeletionNoticeProvider';
 import { LockGate } from '@/features/lock/LockGate';
 import { PrivacyOverlay } from '@/features/lock/PrivacyOverlay';
 import { CrisisSheetProvider } from '@/features/safety/CrisisSheetProvider';
@@ -24,7 +25,9 @@ export function RootLayers(): ReactNode {
     <>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <CrisisSheetProvider>
-        <SessionLayers />
+        <DeletionNoticeProvider>
+          <SessionLayers />
+        </DeletionNoticeProvider>
       </CrisisSheetProvider>
       <PrivacyOverlay />
     </>
