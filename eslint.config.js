@@ -112,6 +112,10 @@ module.exports = defineConfig([
           importNames: ['Modal', 'Alert'],
           message: 'It would draw over the lock screen. Call useDialogs() instead.',
         },
+        ...['zod', 'zod/mini'].map((name) => ({
+          name,
+          message: 'It adds 600 kB more bytecode than zod/v3.',
+        })),
       ],
     },
   },
