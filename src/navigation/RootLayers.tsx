@@ -5,6 +5,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { DeletionNoticeProvider } from '@/features/backup/deletion/DeletionNoticeProvider';
 import { LockGate } from '@/features/lock/LockGate';
 import { PrivacyOverlay } from '@/features/lock/PrivacyOverlay';
+import { useReminderCancellation } from '@/features/reminders/useReminderCancellation';
 import { CrisisSheetProvider } from '@/features/safety/CrisisSheetProvider';
 import { useTheme } from '@/theme';
 
@@ -35,6 +36,7 @@ export function RootLayers(): ReactNode {
 }
 
 function SessionLayers(): ReactNode {
+  useReminderCancellation();
   const { activeJournalId, locale } = usePreferences().preferences;
   if (activeJournalId === null) {
     return (
