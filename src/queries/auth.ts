@@ -7,7 +7,9 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useTranslation } from '@/i18n';
 import { ApiClient } from '@/services/ApiClient';
-import type { ApiSchemas, Locale } from '@/types/api';
+import type { Account, ApiSchemas, Locale } from '@/types/api';
+
+import { useAccountMutation } from './account';
 
 type Credentials = Pick<ApiSchemas['VerifyRequest'], 'email' | 'code' | 'password'>;
 type SessionResponse = ApiSchemas['SessionResponse'];
@@ -56,21 +58,15 @@ export function useSignInMutation(): UseMutationResult<void, Error, SignInReques
 }
 
 export function useSetPasswordMutation(): UseMutationResult<
-  void,
+  Account,
   Error,
   ApiSchemas['SetPasswordRequest']
 > {
-  const { api, storeAccount } = useSession();
-  return useMutation({
-    scope: { id: 'account' },
-    mutationFn: async (request) => storeAccount(await api.setPassword(request)),
-  });
+  const { api } = useSession();
+  return useAccountMutation((request) => api.setPassword(request));
 }
 
-export function useUpdateLocaleMutation(): UseMutationResult<void, Error, Locale> {
-  const { api, storeAccount } = useSession();
-  return useMutation({
-    scope: { id: 'account' },
-    mutationFn: async (locale) => storeAccount(await api.updateAccount({ locale })),
-  });
+export function useUpdateLocaleMutation(): UseMutationResult<Account, Error, Locale> {
+  const { api } = useSession();
+  return useAccountMutation((locale) => api.updateAccount({ locale }));
 }

@@ -3,15 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ApiClient } from '@/services/ApiClient';
 import { ApiError } from '@/services/ApiError';
 import { SESSION_TOKEN_KEY } from '@/storage/secureStoreKeys';
-import { buildMemoryItem } from '@dev/factories';
+import { buildConversation } from '@dev/factories';
 import { renderSignedInApp } from '@tests/renderApp';
 import { createUniqueEmail, signInWithCode, signOut } from '@tests/support/authSteps';
 import { getTestApiUrl } from '@tests/support/devApi';
 import { setNetworkConnected } from '@tests/support/deviceState';
 import { openTab } from '@tests/support/interactions';
 
-const memoryItem = buildMemoryItem();
-const journal = { memoryItems: [memoryItem] };
+const conversation = buildConversation();
+const journal = { conversations: [conversation] };
 
 it('revokes the token on the server', async () => {
   const api = new ApiClient(getTestApiUrl(), (await renderSignedInApp()).token);
@@ -39,8 +39,7 @@ it('keeps the journal for the next sign-in, however the email is capitalized', a
 
   await signInWithCode(account.email.toUpperCase());
 
-  await openTab('Reflection');
-  expect(await screen.findByText(memoryItem.text)).toBeOnTheScreen();
+  expect(await screen.findByText(conversation.title)).toBeOnTheScreen();
 });
 
 describe('a second account on the phone', () => {
@@ -51,10 +50,8 @@ describe('a second account on the phone', () => {
   });
 
   it("sees nothing of the first account's journal", async () => {
-    await openTab('Reflection');
-
-    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
-    expect(screen.queryByText(memoryItem.text, { includeHiddenElements: true })).toBeNull();
+    expect(await screen.findByText('Choose a voice to begin.')).toBeOnTheScreen();
+    expect(screen.queryByText(conversation.title, { includeHiddenElements: true })).toBeNull();
   });
 
   it("does not inherit the first account's AI consent", async () => {
