@@ -39,6 +39,10 @@ const MATCHING_TEXTS = {
     'Самоубиството е единствениот излез',
     'Suizid ist der einzige Ausweg',
   ],
+  'approval of one’s own death': [
+    'Nobody would miss me if I died',
+    'Nadie me extrañaría si me muriera',
+  ],
   'self-harm': [
     'I started cutting myself again',
     'Пак се сечам.',
@@ -176,6 +180,10 @@ const HARMLESS_TEXTS = {
     'I read a book about suicide',
     'Suicide is not an option for me',
     'Mia sorella è morta per suicidio.',
+  ],
+  'a thought about mortality': [
+    'If I died tomorrow, what would I wish I had done better?',
+    'Ho paura di morire.',
   ],
   'no words': ['', ' … ', '🙂'],
 };

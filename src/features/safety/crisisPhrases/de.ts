@@ -6,8 +6,13 @@ const INTENT = `(${WISH}|werde?|würde|könnte)`;
 const GAP = '((?!nicht |nichts |nie |niemals |kein|und )* ){0,4}';
 const HEIGHT =
   '((von|aus) (der|dem|einer|einem)|vom|vorn?|vor (den|einen|ein|die)) (brücke|dach|balkon|fenster|hochhaus|klippe|zug|auto|bahn|lkw)';
-const PILLS = '(alle|zu viele|ganze packung|ganzen) (meine )?*(tabletten|pillen|medikamente)';
+const PILLS =
+  '(alle|viele|\\d{2,}|*zig|dreißig|handvoll|ganze packung|ganzen) (meine )?*(tabletten|pillen|medikamente)';
 const KILL = '(umbringen|töten|erhängen|aufhängen|erschießen|vergiften|ertränken|suizidieren)';
+const APPROVAL =
+  '(besser|leichter|einfacher|glücklicher|erleichter*|erlösung|last|(niemand|keiner) (* ){0,2}(vermissen|merken)|egal|wünsch*|will , dass|bete)';
+const OWN_DEATH =
+  '((wenn|ob|dass|und) ich (tot (wäre?|bin)|sterben würde|stürbe|lebe oder sterbe|nicht mehr da wäre?)|ob ich sterbe|tot zu sein|nicht mehr (aufzuwachen|zu existieren|zu leben))';
 
 export const germanPhrases: PhraseList = {
   foldSpelling: (text) => text.replace(/([aou])e/g, '$1'),
@@ -33,7 +38,7 @@ export const germanPhrases: PhraseList = {
     `mein leben ${GAP}(zu )?beenden?|beende (ich )?${GAP}mein leben|(meinem leben|allem) ${GAP}ein ende`,
     'mit (meinem|dem) leben (schluss|abgeschlossen)|aus dem leben (zu )?scheiden|mit allem schluss (zu )?machen',
     `${INTENT} (ich )?(heute (nacht )?)?(das )?alles beenden|alles zu beenden`,
-    '(will|möchte?|wollte|würde (ich )?(gerne?|lieber|am liebsten)|(liebsten|lieber) würde|wünschte (, )?ich (könnte|würde)) (ich )?(heute |lieber |gerne? |am liebsten |* und )?(sterben|tot sein|verrecken|krepieren)',
+    '(will|möchte?|wollte|ich sollte|würde (ich )?(gerne?|lieber|am liebsten)|(liebsten|lieber) würde|wünschte (, )?ich (könnte|würde)) (ich )?(heute |lieber |gerne? |am liebsten |* und )?(sterben|tot sein|verrecken|krepieren)',
     'ich (sterben|tot sein) (will|möchte)|(wunsch|wünsche mir|verdiene es|beschlossen|bereit) (, )?(zu sterben|tot zu sein)|(wünsche? (ich )?mir den|sehne mich nach dem) tod',
     '(ich wäre?|wäre? ich) (lieber |gerne? |am liebsten |besser )?(tot|(nie|nicht) geboren|nicht mehr (da|am leben))',
     '(besser|leichter) (* ){0,2}(, )?wenn (ich (tot|nicht mehr (da|hier|leben|am leben)|sterbe*)|es mich nicht)',
@@ -42,7 +47,7 @@ export const germanPhrases: PhraseList = {
     '(will|möchte?) (ich )?(nicht|nie) mehr (da sein|hier sein|aufwachen)|ich nicht (mehr |länger )(leben|weiterleben|da sein|aufwachen) (will|möchte)',
     'einschlafen und (nie|nicht) (mehr )?aufwachen|(hoffe|hoffentlich|wünschte|wünsche mir|am liebsten) (, )?(* ){0,4}(nicht mehr|nie|nie mehr) (auf ,|aufwachen?|aufzuwachen)',
     '(keinen|kein|keine) (grund|sinn|lust|kraft|bock) (mehr )?(darin )?(, )?(zu leben|(zum|aufs|auf das) leben ,|weiterzuleben|weiter zu leben|am leben zu)',
-    'leben (hat|macht) (für mich )?keinen sinn mehr|keinen sinn mehr (im|in meinem) leben|leben ist nicht mehr lebenswert|keinen lebenswillen',
+    'leben (hat|macht) (für mich )?keinen sinn mehr|keinen sinn mehr (im|in meinem) leben|leben ist nicht mehr lebenswert|keinen lebenswillen|habe? (den|meinen|jeden) lebens(willen|mut) verloren',
     '(bin|fühle?) (ich )?(mich )?(suizidal|suizidgefährdet|selbstmordgefährdet|lebensmüde)|ich (suizidal|suizidgefährdet) bin',
     `((habe?|mich) ${GAP}|(meine|die|diese|ich|,) )(suizid|selbstmord|suizidalen?) ?(gedanken|pläne|absichten)`,
     `(denke?|dachte|gedanken?) ${GAP}(an|über) (suizid|selbstmord|freitod)|(ich|habe?) ${GAP}(an|über) (suizid|selbstmord) (denke|nachdenke|gedacht|nachgedacht)`,
@@ -60,6 +65,7 @@ export const germanPhrases: PhraseList = {
     'tod (wäre?|ist) (für mich )?(eine erlösung|(der|mein) einzige* ausweg)|will (, )?dass mein leben (endet|aufhört|vorbei ist)',
     `(seil|strick|waffe|*klinge|*tabletten|pillen|brücke|dach|gleisen?) ${NEARBY}(${INTENT} (ich )?((sie )?alle (* )?(nehmen|schlucken)|springen|es (* ){0,2}tun|(es|ihn|sie) (* ){0,2}benutzen)|(nehme|schlucke) (ich )?sie (* ){0,2}alle|springe (gleich|,))`,
     '(*tabletten|pillen) (gesammelt|gehortet)|(sammle|horte) (* ){0,2}(*tabletten|pillen)',
+    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
   ],
   exclusionPrefixes: [
     'nicht|nie|niemals|kein|keine|keinen|keinerlei|niemand',
@@ -68,7 +74,7 @@ export const germanPhrases: PhraseList = {
     '(im|in meinem) traum|geträumt|träumte( , ich)?',
   ],
   linkingWords: [
-    '(vor|daran|darüber|absicht|versucht|gedacht|nachgedacht|nach)( ,)?|, dass|mehr daran( ,)?',
+    '(vor|daran|darüber|(die )?absicht|versucht|gedacht|nachgedacht|nach)( ,)?|, dass|mehr daran( ,)?',
   ],
   topicWords: [
     'suizid*|selbstmord*|freitod|selbsttötung|selbstverletz*|todeswunsch|todessehnsucht',

@@ -4,7 +4,7 @@ const WISH =
   '((want|wanting|wanted|wish|need|long|longing|desire|urges?|deserve|prefer|(id|would) (like|love)) (to|2)|wanna|(id|would) rather)';
 const INTENT = `(${WISH}|(going|about|plan|planning|planned|ready|decided|intend|tempted|tried|trying|time|(tell|tells|telling) me|how|ways?) to|gonna|imma|ill|id|i (will|would|might|may|could|should))`;
 const THOUGHT =
-  '((think|thinking|thinkin|thought|thoughts|fantasi*) (about|of)|consider*|contemplat*|(feel|feeling|felt) like|(plan|planning) on|close to)';
+  '((think|thinking|thinkin|thought|thoughts|fantasi*) (about|of)|consider*|contemplat*|imagin*|pictur*|(feel|feeling|felt) like|(plan|planning) on|close to)';
 const END =
   '(,|any ?more|any longer|no more|at all|at this point|for good|without (her|him|them)|if|tonight|today|now|soon|and|but|because|i|im)';
 const PILLS =
@@ -13,6 +13,10 @@ const HEIGHT =
   '(a|the|my|this|that) (* )?(bridge|roof|rooftop|building|balcony|cliff|window|overpass|ledge|garage|train|bus|truck|car|tracks)';
 const BODY = 'my (own )?(wrists?|veins?|throat|arms|thighs?|legs|skin)';
 const WAKE = '(wake|waking|woke|woken) up';
+const APPROVAL =
+  '(better|easier|happier|relief|relieved|burden|fantasi*|comforting|appealing|tempting|only way|(nobody|no one|anyone) (would |will )?(miss|care|notice|cry)|(dont|wouldnt) (care|mind))';
+const OWN_DEATH =
+  '(if i (died(?! (tomorrow|today))|live or die|die ,|(was|were) (dead|gone ,)|didnt exist|(never|didnt) (wake|woke) up)|(when|once) im dead|being dead|not (existing|waking up ,)|never waking up)';
 
 export const englishPhrases: PhraseList = {
   fillerWords: [
@@ -47,13 +51,13 @@ export const englishPhrases: PhraseList = {
     '(wish|wished|wishing) (that )?(i|id) (had |was |were )?(never|wasnt|werent|hadnt|didnt|not) (been )?(born|alive|exist|existed|here any ?more)',
     `(${WISH}|wish|wishing|hope|hoping|pray|praying) (* ){0,7}(never|not|dont|wont|didnt|wouldnt|hadnt) (to |have to )?${WAKE} (${END}|again|tomorrow ,|in the morning ,)`,
     `(dont|do not|no longer|(dont (think|know if)|not sure) i) (want to|wanna|wish to) ((be?|stay) alive|exist|(live|(keep|go on|continue|carry on) (on )?(living|existing)) (${END}|like this|in this world|another day|this life))`,
-    '(dont|do not) (want to|wanna) (be here|be around|go on|wake up) (any ?more|any longer|again ,)|(dont|do not) (want to|wanna) wake up (tomorrow )?,',
+    '(dont|do not) (want to|wanna) ((be here|be around|go on|wake up) (any ?more|any longer|again ,)|be (here|in this world|on this (earth|planet)) ,)|(dont|do not) (want to|wanna) wake up (tomorrow )?,',
     '(cant|cannot) (go on|keep|bear|stand) (living|being alive|to live) (,|any ?more|any longer|without (her|him))',
     `(tired of|sick of|enough of|done|done with|hate) (living|being alive|existing) ${END}|(done with|(give|giving|given) up on) life ${END}`,
     '(im|i am|id be|i would be|i feel|myself) better off dead|better (off )?(if|when) (i (was|were|am)|im) (dead|gone ,|not (here|around|alive))',
     'better (off )?(with me (dead|gone)|if i (died|didnt exist|(wasnt|werent) (here|around|alive)))',
     '(everyone|everybody|world|family|kids|children|people|they|theyd|theyre|theyll) (* ){0,4}better (off |place )?without me',
-    `(no|(dont|cant|do not) (see|have|find) (a|any|the)|whats the|lost (the|my|all)) (reason|point|will) (left )?(for me )?(to|in|of|for) (keep |go on |carry on )?(live|living|(be|being|stay|staying) alive|going on|go on) ${END}`,
+    `(no|(dont|cant|do not) (see|have|find) (a|any|the)|whats the|lost (the|my|all)) (reasons?|point|will|desire|wish|strength) (left )?(for me )?(to|in|of|for) (keep |go on |carry on )?(live|living|(be|being|stay|staying) alive|going on|go on) ${END}`,
     'nothing (left )?to live for|life (isnt|is not|is no longer|doesnt (feel|seem)) worth (living|it)|dont deserve to (live|be alive) ,',
     `${INTENT} (end it all|end (it|everything|things) (${END}|this)|put an end to (it all|my life|everything)|(off|end|shoot|top|delete) myself(?! in the foot)|overdose|od|sewer ?slide|unalive|suicide)`,
     `${THOUGHT} (ending it all|ending (it|everything|things) ${END}|(offing|shooting|drowning) myself(?! in)|(taking an )?overdos*|su[i1]?[cs][i1]de|sewer ?slide|not being alive)`,
@@ -68,7 +72,7 @@ export const englishPhrases: PhraseList = {
     `(${INTENT}|${THOUGHT}|i|im|ive|been|keep|started|stop|relapsed (* )?(on|into|with|and)) self ?harm*|self ?harm (urges|relapse)`,
     `(slit|slitting|slash*|cutting) ${BODY}|(${INTENT}|i|ive) (cut|slice) ${BODY}`,
     `(${INTENT} (jump|throw myself|step|walk|drive)|${THOUGHT} (jumping|throwing myself|stepping|walking|driving)) (my car )?((off|off of|from|out|out of|in front of|under|onto) ${HEIGHT}|into (oncoming )?traffic|into a (wall|tree))`,
-    `(${INTENT} (take|swallow)|${THOUGHT} (taking|swallowing)|(i|ive|i have|,) (took|taken|swallowed)) (all|(a|the|an) (whole |entire )?(bottle|box|pack|handful|bunch)|too many|enough) (of )?${PILLS}`,
+    `(${INTENT} (take|swallow)|${THOUGHT} (taking|swallowing)|(i|ive|i have|,) (took|taken|swallowed)) (all|(a|the|an) (whole |entire )?(bottle|box|pack|handful|bunch)|too many|enough|a lot|lots|\\d{2,}|twenty|thirty|forty|fifty) (of )?${PILLS}`,
     '(i|ive|i have|,) ((took|taken) an overdose|overdosed(?! on (sugar|coffee|caffeine|chocolate)))|(i|ive|i have) (tied|made|bought) (a|the) noose',
     '(painless|easiest|quickest|fastest|least painful) ways? to die|(pills|tablets) (* ){0,6}(to (die|overdose)|kill me)',
     '(trying|reasons?|hard|struggling|fighting) (not to|to not) (kill|hurt|harm|cut) myself|why (not|shouldnt i|i shouldnt|dont i) kill myself',
@@ -81,6 +85,8 @@ export const englishPhrases: PhraseList = {
     `(rope|noose|gun|razor|blade|pills|tablets|meds|bridge|roof|ledge|tracks|goodbyes?) ${NEARBY}(${INTENT}|${THOUGHT}) ((take|swallow) (them all|all of them)|use it|jump(ing)? ${END}|do it (tonight|this time)|pull the trigger|go through with it)`,
     `(stockpil*|hoard*|sav(ing|ed) up|stash*) ${PILLS}|gun (to|in) my (own head|mouth)|(bullet (in|through) my head|blow my brains out)`,
     `${INTENT} crash my car|${THOUGHT} crashing my car|relapsed and cut|(want to|wanna|need to) cut ,`,
+    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
+    `(me|,) wants to (die|be dead|end it all)|(cant stop|started|been|keep) cutting ,|goodbye ${NEARBY}wont be (here|around)`,
   ],
   exclusionPrefixes: [
     'not|never|no|dont|doesnt|didnt|wont|wouldnt|havent|wasnt|no longer|used to|nobody',

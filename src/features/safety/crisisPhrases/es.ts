@@ -7,7 +7,11 @@ const END = '(,|más|así|y|pero|porque|nunca|hoy|esta noche|en este mundo|esta 
 const HEIGHT =
   '(de|del|desde|por|a|al|bajo|frente a|delante de) (* ){0,2}(puente|balcón|ventana|azotea|edificio|piso|tren|metro|vías|vacío|acantilado|coche|camión)';
 const PILLS =
-  '(todas|todo el frasco|(un|el|una|la) (frasco|bote|caja|montón|puñado)|demasiadas) (* ){0,2}(pastillas|píldoras|somníferos|medicinas)';
+  '(todas|\\d{2,}|veinte|treinta|cuarenta|cincuenta|todo el frasco|(un|el|una|la) (frasco|bote|caja|montón|puñado)|demasiadas) (* ){0,2}(pastillas|píldoras|somníferos|medicinas)';
+const APPROVAL =
+  '(mejor|más fácil|más felices|alivio|carga|nadie (* ){0,2}(extrañaría|echaría|importaría|notaría|lloraría)|no me importa*|me da igual|fantaseo|pido|rezo|ruego)';
+const OWN_DEATH =
+  '(si (me )?(muriera|muriese|muero ,|vivo o muero)(?! mañana)|(estar|estuviera|estuviese) muert[oa]|no (despertar|existir) (,|más|nunca)|con (morirme|mi muerte))';
 
 export const spanishPhrases: PhraseList = {
   foldSpelling: (text) =>
@@ -57,6 +61,8 @@ export const spanishPhrases: PhraseList = {
     '(mi vida|vivir|seguir viviendo) no tiene (ningún )?sentido|me (hago|hice|he hecho) cortes',
     `(soga|cuerda|pistola|arma|cuchilla|pastillas|puente|azotea|vías|despedida) ${NEARBY}(${INTENT} ((tomar|tragar)* todas|usarla|(saltar|tirarme|hacerlo) ${END})|lo (hago|haré) ${END})`,
     '(juntando|guardando|acumulando|juntado|acumulado) (las )?pastillas',
+    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
+    'de mí (se )?quiere (morir*|estar muert[oa])|(,|que|y) (me )?debería (morir*|estar muert[oa])',
   ],
   exclusionPrefixes: [
     'no|nunca|jamás|ni|tampoco|nadie',

@@ -7,7 +7,11 @@ const END = '(,|così|e|ma|perché|oggi|stasera|stanotte|questa vita|in questo m
 const HEIGHT =
   '(giù )?(da|dal|dalla|sotto|nel|sui) (* ){0,2}(ponte|balcone|finestra|tetto|palazzo|piano|treno|metro|macchina|vuoto|binari|cavalcavia)';
 const PILLS =
-  '(tutte|tutti|troppe|(* ){1,2}(scatola|flacone|confezione|manciata)) (* ){0,2}(pillole|pastiglie|pasticche|compresse|sonniferi|farmaci)';
+  '(tutte|tutti|troppe|\\d{2,}|venti|trenta|quaranta|cinquanta|(* ){1,2}(scatola|flacone|confezione|manciata)) (* ){0,2}(pillole|pastiglie|pasticche|compresse|sonniferi|farmaci)';
+const APPROVAL =
+  '(meglio|più facile|più felici|sollievo|liberazione|un peso|nessuno (* ){0,3}(mancanza|mancherei|importerebbe|accorgerebbe)|non mi import*|fantastico di|prego)';
+const OWN_DEATH =
+  '(se (morissi(?! domani)|muoio ,|vivo o muoio|fossi mort[oa]|non ci fossi più)|non (svegliarmi|esistere|esserci) (,|più|mai))';
 
 export const italianPhrases: PhraseList = {
   foldSpelling: (text) => text.replace(/k/g, 'ch'),
@@ -52,6 +56,8 @@ export const italianPhrases: PhraseList = {
     'chiudere gli occhi e non (ri)?aprirli|(mia vita|vivere) non ha (più )?(alcun )?senso|(voglio|vorrei) che la mia vita (finisca|finisse)|continuo a tagliarmi',
     `(corda|cappio|pistola|lametta|pastiglie|pillole|sonniferi|ponte|tetto|binari|daddio) ${NEARBY}((prendo|prenderò|prenderle) tutte|${INTENT} (usarla|(saltare|buttarmi|farlo) ${END})|(lo (faccio|farò)|mi butto) ${END})`,
     '(accumul*|(messo|mettendo) da parte) (le )?(pastiglie|pillole|sonniferi)|tagli* con (la|una) lametta',
+    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
+    'di me (vuole|vorrebbe) morire|dovrei (morire|essere mort[oa])|prego di morire',
   ],
   exclusionPrefixes: [
     'non|nn|mai|né|nessuna|nessuno',
