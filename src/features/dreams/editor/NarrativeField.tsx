@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, InlineError, ThemedText, ThemedTextInput } from '@/components';
+import { DictationButton } from '@/features/dictation/DictationButton';
 import { useTranslation } from '@/i18n';
 import { MIN_TOUCH_SIZE, spacing, textStyles, useTheme } from '@/theme';
 
@@ -40,6 +41,7 @@ export function NarrativeField({ control, autoFocus }: NarrativeFieldProps): Rea
         <ThemedText aria-hidden variant="heading" style={styles.label}>
           {label}
         </ThemedText>
+        <DictationButton value={value} onChangeText={onChange} />
       </View>
       <ThemedTextInput
         ref={ref}
