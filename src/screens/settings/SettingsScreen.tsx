@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { ActionRow, RowGroup, ScrollContent, TabScreen } from '@/components';
 import { JournalLocationRow } from '@/features/auth/JournalLocationRow';
 import { useSignOut } from '@/features/auth/useSignOut';
+import { BackupRows } from '@/features/backup/BackupRows';
+import { DeletionRows } from '@/features/backup/DeletionRows';
 import { EncryptionRow } from '@/features/encryption/EncryptionRow';
 import { BiometricLockRow } from '@/features/lock/BiometricLockRow';
+import { ReminderSection } from '@/features/reminders/ReminderSection';
 import { CrisisRegionRow } from '@/features/safety/CrisisRegionRow';
 import { useCrisisSheet } from '@/features/safety/CrisisSheetProvider';
 import { AccountCard } from '@/features/settings/AccountCard';
@@ -29,6 +32,7 @@ export function SettingsScreen(): ReactNode {
           <LanguageRow />
           <ThemeRow />
         </RowGroup>
+        <ReminderSection />
         <RowGroup title={t('settings.groups.privacy')}>
           <PasswordRow />
           <BiometricLockRow />
@@ -37,6 +41,7 @@ export function SettingsScreen(): ReactNode {
         </RowGroup>
         <RowGroup title={t('settings.groups.journal')}>
           <JournalLocationRow />
+          <BackupRows />
         </RowGroup>
         <RowGroup title={t('settings.groups.help')}>
           <ActionRow icon="life-buoy" label={t('safety.crisisHelp')} onPress={openCrisisSheet} />
@@ -49,6 +54,7 @@ export function SettingsScreen(): ReactNode {
         </RowGroup>
         <RowGroup title={t('settings.groups.account')}>
           <ActionRow icon="log-out" label={t('auth.signOut.action')} onPress={signOut} />
+          <DeletionRows />
         </RowGroup>
       </ScrollContent>
     </TabScreen>
