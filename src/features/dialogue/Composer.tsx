@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { IconButton, ThemedTextInput } from '@/components';
+import { DictationButton } from '@/features/dictation/DictationButton';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
@@ -67,6 +68,7 @@ export function Composer({ ref, conversation, initialText, sender }: ComposerPro
           onChangeText={changeText}
           style={[styles.input, { maxHeight: height * MAX_INPUT_HEIGHT_FRACTION }]}
         />
+        <DictationButton value={text} onChangeText={changeText} disabled={isOffline} />
         {/* Enabled offline and during a reply, so a stop command or crisis phrase still acts. */}
         <IconButton
           icon="arrow-up"
