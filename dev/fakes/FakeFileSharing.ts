@@ -2,14 +2,14 @@ import type { FileSharing, PickedFile } from '@/types/fileSharing';
 
 export class FakeFileSharing implements FileSharing {
   /** What the receiving app got, oldest first. */
-  sharedFiles: { fileName: string; bytes: Uint8Array }[] = [];
+  sharedFiles: { fileName: string; chunks: Uint8Array[] }[] = [];
   temporaryFileNames: string[] = [];
   /** The file that the user picks. Null cancels the picker. */
   pickedBytes: Uint8Array | null = null;
 
-  async shareZipFile(fileName: string, bytes: Uint8Array): Promise<void> {
+  async shareZipFile(fileName: string, chunks: Uint8Array[]): Promise<void> {
     this.temporaryFileNames.push(fileName);
-    this.sharedFiles.push({ fileName, bytes });
+    this.sharedFiles.push({ fileName, chunks });
   }
 
   async pickFile(maxByteCount: number): Promise<PickedFile | null> {

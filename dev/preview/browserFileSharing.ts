@@ -13,8 +13,8 @@ function openFileInput(): Promise<File | undefined> {
 
 /** A download in place of the share sheet, and a file input in place of the picker. */
 export const browserFileSharing: FileSharing = {
-  async shareZipFile(fileName, bytes) {
-    const url = URL.createObjectURL(new Blob([bytes], { type: 'application/zip' }));
+  async shareZipFile(fileName, chunks) {
+    const url = URL.createObjectURL(new Blob(chunks as BlobPart[], { type: 'application/zip' }));
     downloadUrls.push(url);
     Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
   },

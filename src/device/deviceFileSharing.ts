@@ -20,15 +20,24 @@ async function deleteTemporaryFiles(): Promise<void> {
   }
 }
 
+function writeChunks(file: File, chunks: Uint8Array[]): void {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open();
+  try {
+    chunks.forEach((chunk) => handle.writeBytes(chunk));
+  } finally {
+    handle.close();
+  }
+}
+
 export const deviceFileSharing: FileSharing = {
   deleteTemporaryFiles,
 
-  async shareZipFile(fileName, bytes) {
+  async shareZipFile(fileName, chunks) {
     clearTimeout(deletionTimer);
     try {
       const file = new File(getTemporaryDirectory(), fileName);
-      file.create({ intermediates: true, overwrite: true });
-      file.write(bytes);
+      writeChunks(file, chunks);
       await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
     } catch (error) {
       await deleteTemporaryFiles();

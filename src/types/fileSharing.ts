@@ -5,8 +5,8 @@ export interface PickedFile {
 
 /** The system share sheet and file picker. */
 export interface FileSharing {
-  /** Shares `bytes` as a temporary file. Resolves when the sheet closes, also if cancelled. */
-  shareZipFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Shares `chunks` as one temporary file. Resolves when the sheet closes, also if cancelled. */
+  shareZipFile(fileName: string, chunks: Uint8Array[]): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickFile(maxByteCount: number): Promise<PickedFile | null>;
   deleteTemporaryFiles(): Promise<void>;

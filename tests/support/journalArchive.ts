@@ -33,7 +33,7 @@ export async function openSeededDatabase(contents: Partial<JournalContents>) {
 }
 
 export async function exportZip(database: JournalDatabase) {
-  return (await exportJournal(database, buildExportOptions())).zipBytes;
+  return Buffer.concat((await exportJournal(database, buildExportOptions())).zipChunks);
 }
 
 /** Restores `zipBytes` with every memory item selected. */

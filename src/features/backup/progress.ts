@@ -9,3 +9,8 @@ export function scaleProgress(
 ): ProgressListener {
   return (fraction) => onProgress?.(startFraction + fraction * (endFraction - startFraction));
 }
+
+/** Lets a frame render between two steps of work that has no I/O to wait for. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}

@@ -31,6 +31,19 @@ describe('the zip', () => {
     expect(await readDreams(await buildZip(files, 'DEFLATE'))).toEqual([dream]);
   });
 
+  it.each(['STORE', 'DEFLATE'] as const)(
+    'is read when %s splits characters between chunks',
+    async (compression) => {
+      const dreams = [buildDream({ narrative: 'ќ🌙a'.repeat(100_000) })];
+      const zipBytes = await buildZip(
+        { 'journal.json': buildJournalJson({ dreams }) },
+        compression,
+      );
+
+      expect(await readDreams(zipBytes)).toEqual(dreams);
+    },
+  );
+
   it('is read when only a Markdown file is damaged', async () => {
     const zipBytes = await buildZip({ 'journal.json': journalJson, 'dreams/a.md': 'staircase' });
     zipBytes.write('X', zipBytes.indexOf('staircase'));
@@ -92,6 +105,7 @@ describe('the zip', () => {
 
 describe('journal.json', () => {
   it.each([
+    ['invalidValue', 'formatVersion', { formatVersion: '1' }],
     ['invalidValue', 'dreams', { dreams: undefined }],
     ['invalidValue', 'dreams[0]', { dreams: [null] }],
     ['invalidValue', 'dreams[1].mood', { dreams: [dream, buildDream({ mood: 6 })] }],
@@ -109,11 +123,14 @@ describe('journal.json', () => {
     await expect(readDreams(await buildExportZip(fields))).rejects.toMatchObject({ code, path });
   });
 
-  it('has an instant with an offset converted to UTC', async () => {
-    const dreams = [{ ...dream, createdAt: '2026-03-15T11:30:00+02:00' }];
+  it.each(['2026-03-15T11:30:00+02:00', '2026-03-15 09:30:00Z'])(
+    'has %s normalized',
+    async (createdAt) => {
+      const dreams = [{ ...dream, createdAt }];
 
-    expect(await readDreams(await buildExportZip({ dreams }))).toMatchObject([
-      { createdAt: '2026-03-15T09:30:00.000Z' },
-    ]);
-  });
+      expect(await readDreams(await buildExportZip({ dreams }))).toMatchObject([
+        { createdAt: '2026-03-15T09:30:00.000Z' },
+      ]);
+    },
+  );
 });

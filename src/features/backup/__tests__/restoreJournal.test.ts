@@ -80,6 +80,16 @@ it('keeps the phone’s answer when a test was finished on two phones', async ()
   expect(contents.associationItems).toMatchObject(phoneItems);
 });
 
+it('adds no answers to an unfinished test that the export has finished', async () => {
+  const associationSessions = [{ ...journal.associationSessions[0]!, completed: false }];
+  const database = await openSeededDatabase({ associationSessions });
+
+  const { differing } = await restoreZip(database, await buildExportZip(journal));
+
+  expect(differing.associationItems).toEqual(journal.associationItems);
+  expect((await database.runTransaction(readJournalContents)).associationItems).toEqual([]);
+});
+
 it('adds a missing message to a conversation that the phone has', async () => {
   const conversations = [buildConversation()];
   const messages = [buildMessage({ conversationId: conversations[0]!.id })];

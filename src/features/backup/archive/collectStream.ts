@@ -4,18 +4,23 @@ import type { ProgressListener } from '../progress';
 
 const PROGRESS_STEP_PERCENT = 5;
 
-/** Reads all of `stream`. Stops reading and rejects once it exceeds `maxByteCount`. */
+/**
+ * Reads all of `stream`, or stops and rejects once it exceeds `maxByteCount`. The chunks are not
+ * joined: without compression they are views of the input, and take no memory of their own.
+ */
 export function collectStream(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,
   onProgress: ProgressListener,
   maxByteCount = Infinity,
-): Promise<Uint8Array<ArrayBuffer>> {
+): Promise<Uint8Array[]> {
   return new Promise((resolve, reject) => {
+    const chunks: Uint8Array[] = [];
     let byteCount = 0;
     let reportedPercent = 0;
     let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
     stream.on('data', (chunk, { percent }) => {
+      chunks.push(chunk);
       byteCount += chunk.length;
       if (byteCount > maxByteCount) {
         stream.pause();
@@ -29,6 +34,7 @@ export function collectStream(
         resumeTimer = setTimeout(() => stream.resume());
       }
     });
-    stream.accumulate().then((bytes) => resolve(bytes as Uint8Array<ArrayBuffer>), reject);
+    stream.on('error', reject).on('end', () => resolve(chunks));
+    stream.resume();
   });
 }

@@ -12,11 +12,14 @@ const personaId = z.enum(['mirror', 'shadow', 'wise', 'child', 'anima']);
 const tags = { images: z.array(z.string()), themes: z.array(z.string()) };
 
 // SQL sorts instants as text, so each is converted to the one spelling that the app writes.
-const instant = z
+const convertedInstant = z
   .string()
-  .datetime({ offset: true })
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.string().datetime({ offset: true }))
   .pipe(z.coerce.date())
   .transform((date) => date.toISOString());
+// That spelling is tried first, because each transform allocates over a kilobyte.
+const instant = z.string().datetime({ precision: 3 }).or(convertedInstant);
 
 // Parsing with z.record would drop an image that is named "__proto__".
 const textRecord = z.record(z.string());

@@ -23,7 +23,7 @@ const ZIP_SIGNATURE = 'PK';
 export async function extractJournalFile(
   zipBytes: Uint8Array,
   onProgress: ProgressListener,
-): Promise<Uint8Array> {
+): Promise<Uint8Array[]> {
   const [entry, secondEntry] = (await loadZip(zipBytes)).file(JOURNAL_PATH_PATTERN);
   if (secondEntry) {
     throw new ArchiveError('multipleExports');
@@ -37,11 +37,12 @@ export async function extractJournalFile(
     throw new ArchiveError('tooLarge');
   }
   const stream = entry.internalStream('uint8array');
-  const bytes = await collectStream(stream, onProgress, maxByteCount).catch(() => null);
-  if (bytes === null || computeCrc32(bytes) !== header.checksum) {
+  const chunks = await collectStream(stream, onProgress, maxByteCount).catch(() => null);
+  const checksum = chunks?.reduce((seed, chunk) => computeCrc32(chunk, seed), 0);
+  if (chunks === null || checksum !== header.checksum) {
     throw new ArchiveError('damaged');
   }
-  return bytes;
+  return chunks;
 }
 
 async function loadZip(zipBytes: Uint8Array): Promise<JSZip> {

@@ -4,22 +4,25 @@ import { NEW_OWNER_ID } from '@/storage/draftRepository';
 import type { Draft } from '@/types/entities';
 
 import { getEntityKey, type Journal, type TableEntities, type TableName } from '../journalTables';
+import { yieldToEventLoop, type ProgressListener } from '../progress';
 import { ArchiveError } from './ArchiveError';
 import { FORMAT_VERSION } from './archiveFormat';
 import { checkReferences } from './checkReferences';
 import { ENTITY_SCHEMAS } from './entitySchemas';
+import { IncrementalJsonParser } from './IncrementalJsonParser';
 
-const documentSchema = z.object({ formatVersion: z.number().int().positive() }).passthrough();
+const CHUNKS_PER_FRAME = 30;
 
 /** Validates the bytes of journal.json. Throws an `ArchiveError` for the first fault. */
-export function parseJournalFile(bytes: Uint8Array): Journal {
-  const document = documentSchema.safeParse(parseJson(bytes)).data;
-  if (!document) {
-    throw new ArchiveError('notExport');
-  }
-  if (document.formatVersion > FORMAT_VERSION) {
-    throw new ArchiveError('newerFormat');
-  }
+export async function parseJournalFile(
+  chunks: Uint8Array[],
+  onProgress: ProgressListener,
+): Promise<Journal> {
+  const json = await parseJson(chunks, onProgress).catch(() => {
+    throw new ArchiveError('malformedJson');
+  });
+  const document = z.record(z.unknown()).safeParse(json).data ?? {};
+  checkFormatVersion(document.formatVersion);
   const journal = {
     conversations: parseTable(document, 'conversations'),
     messages: parseTable(document, 'messages'),
@@ -33,6 +36,19 @@ export function parseJournalFile(bytes: Uint8Array): Journal {
   return { ...journal, drafts: selectOwnedDrafts(journal) };
 }
 
+function checkFormatVersion(value: unknown): void {
+  if (value === undefined) {
+    throw new ArchiveError('notExport');
+  }
+  const formatVersion = z.number().int().positive().safeParse(value).data;
+  if (formatVersion === undefined) {
+    throw new ArchiveError('invalidValue', 'formatVersion');
+  }
+  if (formatVersion > FORMAT_VERSION) {
+    throw new ArchiveError('newerFormat');
+  }
+}
+
 // An export leaves out an unreadable row but not that row's draft, which no editor could open.
 function selectOwnedDrafts(journal: Journal): Draft[] {
   const { conversations, dreams, associationItems, memoryItems, drafts } = journal;
@@ -41,12 +57,18 @@ function selectOwnedDrafts(journal: Journal): Draft[] {
   return drafts.filter(({ ownerId }) => ownerIds.has(ownerId));
 }
 
-function parseJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch {
-    throw new ArchiveError('malformedJson');
+async function parseJson(chunks: Uint8Array[], onProgress: ProgressListener): Promise<unknown> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const parser = new IncrementalJsonParser();
+  for (const [index, chunk] of chunks.entries()) {
+    const chunkCount = index + 1;
+    parser.addText(decoder.decode(chunk, { stream: chunkCount < chunks.length }));
+    if (chunkCount % CHUNKS_PER_FRAME === 0) {
+      onProgress(chunkCount / chunks.length);
+      await yieldToEventLoop();
+    }
   }
+  return parser.getDocument();
 }
 
 // Row by row, because z.array would go on to collect the issues of every remaining row.

@@ -9,7 +9,7 @@ import { getCurrentInstant } from '@/utils/dates';
 import { JOURNAL_FILE_NAME } from '../archive/archiveFormat';
 import { collectStream } from '../archive/collectStream';
 import { addEntity, createEmptyJournal, getEntityKey, type Journal } from '../journalTables';
-import { scaleProgress, type ProgressListener } from '../progress';
+import { scaleProgress, yieldToEventLoop, type ProgressListener } from '../progress';
 import { scanJournal } from '../scanJournal';
 import { generateMarkdownFiles } from './generateMarkdownFiles';
 import { serializeJournalFile } from './serializeJournalFile';
@@ -32,7 +32,7 @@ interface Snapshot {
 export async function exportJournal(
   database: JournalDatabase,
   { account, localization, onProgress }: ExportOptions,
-): Promise<{ zipBytes: Uint8Array<ArrayBuffer>; unreadableRowCount: number }> {
+): Promise<{ zipChunks: Uint8Array[]; unreadableRowCount: number }> {
   const { journal, memoryEnabled, unreadableRows } = await database.runTransaction((transaction) =>
     readSnapshot(transaction, scaleProgress(onProgress, 0, 0.4)),
   );
@@ -46,7 +46,7 @@ export async function exportJournal(
   // DEFLATE in JavaScript is too slow on Hermes.
   const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
   return {
-    zipBytes: await collectStream(stream, scaleProgress(onProgress, 0.8, 1)),
+    zipChunks: await collectStream(stream, scaleProgress(onProgress, 0.8, 1)),
     unreadableRowCount: unreadableRows.length,
   };
 }
@@ -87,7 +87,7 @@ async function addMarkdownFiles(
     zip.file(path, encoder.encode(text));
     if (++fileCount % FILES_PER_FRAME === 0) {
       onProgress(fileCount / totalFileCount);
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
     }
   }
 }

@@ -1,16 +1,18 @@
 import { FORMAT_VERSION } from '../archive/archiveFormat';
 import { TABLE_NAMES, type Journal } from '../journalTables';
 
-const ROWS_PER_CHUNK = 500;
-
 /** Returns the bytes of journal.json: the fields of `metadata`, then one entity a line. */
 export function serializeJournalFile(journal: Journal, metadata: object): Uint8Array {
-  // Encoded in chunks, because the whole document as one string would triple the memory needed.
+  // The first pass only measures, so that the document is never in memory twice.
   const encoder = new TextEncoder();
-  const chunks = Array.from(generateJsonChunks(journal, metadata), (text) => encoder.encode(text));
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let byteCount = 0;
+  for (const text of generateJsonChunks(journal, metadata)) {
+    byteCount += encoder.encode(text).length;
+  }
+  const bytes = new Uint8Array(byteCount);
   let offset = 0;
-  for (const chunk of chunks) {
+  for (const text of generateJsonChunks(journal, metadata)) {
+    const chunk = encoder.encode(text);
     bytes.set(chunk, offset);
     offset += chunk.length;
   }
@@ -24,10 +26,8 @@ function* generateJsonChunks(journal: Journal, metadata: object): Generator<stri
   }
   for (const table of TABLE_NAMES) {
     yield `,\n  "${table}": [`;
-    for (let start = 0; start < journal[table].length; start += ROWS_PER_CHUNK) {
-      const rows = journal[table].slice(start, start + ROWS_PER_CHUNK);
-      const lines = rows.map((row) => `\n    ${JSON.stringify(row)}`);
-      yield (start === 0 ? '' : ',') + lines.join(',');
+    for (const [index, row] of journal[table].entries()) {
+      yield `${index === 0 ? '' : ','}\n    ${JSON.stringify(row)}`;
     }
     yield '\n  ]';
   }

@@ -32,12 +32,12 @@ export function useExport(): () => Promise<void> {
   }
 
   async function shareExport(): Promise<void> {
-    const { zipBytes, unreadableRowCount } = await runWithProgress(
+    const { zipChunks, unreadableRowCount } = await runWithProgress(
       t('backup.export.progress'),
       (onProgress) => exportJournal(database, { account, localization, onProgress }),
     );
     const fileName = `umbral-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
-    await fileSharing.shareZipFile(fileName, zipBytes);
+    await fileSharing.shareZipFile(fileName, zipChunks);
     settingsMutation.mutate(
       { lastExportedAt: getCurrentInstant() },
       { onError: () => showErrorMessage(t('backup.export.dateNotSaved')) },
@@ -45,7 +45,7 @@ export function useExport(): () => Promise<void> {
     if (unreadableRowCount > 0) {
       await showWarning(t('backup.export.unreadable', { count: unreadableRowCount }));
     }
-    if (zipBytes.length > MAX_ARCHIVE_BYTES) {
+    if (zipChunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0) > MAX_ARCHIVE_BYTES) {
       await showWarning(t('backup.export.tooLarge', { megabytes: MAX_ARCHIVE_MEGABYTES }));
     }
   }

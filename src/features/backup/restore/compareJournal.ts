@@ -54,10 +54,23 @@ export async function compareJournal(
     identical: createEmptyJournal(),
     differing: createEmptyJournal(),
   };
-  for (const { table, entity, group } of rows.values()) {
-    addEntity(comparison[group], table, entity);
+  for (const row of rows.values()) {
+    const group = isMissingFromDifferingSession(row, comparison) ? 'differing' : row.group;
+    addEntity(comparison[group], row.table, row.entity);
   }
   return comparison;
+}
+
+// The phone's unfinished session stays, and could never be finished if it gained every answer.
+function isMissingFromDifferingSession(
+  { entity, group }: ExportedRow,
+  { differing }: JournalComparison,
+): boolean {
+  return (
+    group === 'missing' &&
+    'sessionId' in entity &&
+    differing.associationSessions.some(({ id }) => id === entity.sessionId)
+  );
 }
 
 function isDeepEqual(first: unknown, second: unknown): boolean {

@@ -18,11 +18,10 @@ export async function previewRestore(
   zipBytes: Uint8Array,
   onProgress?: ProgressListener,
 ): Promise<RestorePreview> {
-  const exportedJournal = parseJournalFile(
-    await extractJournalFile(zipBytes, scaleProgress(onProgress, 0, 0.4)),
-  );
+  const chunks = await extractJournalFile(zipBytes, scaleProgress(onProgress, 0, 0.2));
+  const exportedJournal = await parseJournalFile(chunks, scaleProgress(onProgress, 0.2, 0.7));
   const comparison = await database.runTransaction((transaction) =>
-    compareJournal(transaction, exportedJournal, scaleProgress(onProgress, 0.7, 1)),
+    compareJournal(transaction, exportedJournal, scaleProgress(onProgress, 0.8, 1)),
   );
   return { exportedJournal, comparison };
 }
