@@ -8,6 +8,7 @@ export async function deleteJournalData(
   dependencies: AppDependencies,
   journalId: string,
 ): Promise<void> {
+  await dependencies.fileSharing.deleteTemporaryFiles();
   await removeKeyCopies(dependencies, journalId);
   await dependencies.deleteDatabase(getDatabaseFileName(journalId));
 }

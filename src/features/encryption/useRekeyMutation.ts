@@ -19,6 +19,8 @@ export function useRekeyMutation(
   const prompt = useBiometricPrompt('enable');
 
   return useSecurityMutation(async (nextPassphrase: string | null) => {
+    // A recent export leaves a plaintext zip in the cache.
+    await dependencies.fileSharing.deleteTemporaryFiles();
     const { biometricLock } = await database.runTransaction(getSecuritySettings);
     const nextKey =
       nextPassphrase === null ? null : await createJournalKey(dependencies.crypto, nextPassphrase);

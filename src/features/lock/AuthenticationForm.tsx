@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 
 import { Button, ThemedText } from '@/components';
 import { SecretForm } from '@/features/encryption/SecretForm';
@@ -10,13 +11,13 @@ import type { Authentication } from './useAuthentication';
 interface AuthenticationFormProps {
   authentication: Authentication;
   submitLabel: string;
-  messageAlign?: 'center';
+  messageStyle?: TextStyle;
 }
 
 export function AuthenticationForm({
   authentication,
   submitLabel,
-  messageAlign,
+  messageStyle,
 }: AuthenticationFormProps): ReactNode {
   const { t } = useTranslation();
   const { canUseBiometrics, fallbackKind, promptBiometrics, submitSecret } = authentication;
@@ -24,7 +25,7 @@ export function AuthenticationForm({
   useAnnouncement(message);
   return (
     <>
-      <ThemedText color="textSecondary" align={messageAlign}>
+      <ThemedText color="textSecondary" style={messageStyle}>
         {message}
       </ThemedText>
       {fallbackKind && (

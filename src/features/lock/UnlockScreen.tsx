@@ -39,7 +39,7 @@ export function UnlockScreen({ onUnlock }: UnlockScreenProps): ReactNode {
           <AuthenticationForm
             authentication={authentication}
             submitLabel={t('lock.unlock.submit')}
-            messageAlign="center"
+            messageStyle={styles.message}
           />
           {fallbackKind && <ForgotSecretButton kind={fallbackKind} />}
         </View>
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   mark: { alignItems: 'center' },
+  message: { marginBottom: spacing.md, textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
 import { buildDream } from '@dev/factories';
+import { insertJournalContents } from '@dev/insertJournalContents';
 import {
   buildJournalWithText,
   findFilesContaining,
@@ -10,7 +11,6 @@ import {
 import { nodeCrypto } from '@tests/support/nodeCrypto';
 import { openFaultyDatabase } from '@tests/support/openFaultyDatabase';
 
-import { listDrafts, saveDraft } from '../draftRepository';
 import { JournalLockedError } from '../errors';
 import { createJournalKey } from '../journalKey';
 import { REKEY_PAGE_SIZE, rekeyJournal } from '../rekeyJournal';
@@ -68,19 +68,24 @@ describe('with more rows than one page holds', () => {
   });
 });
 
-it('stores a draft that arrives during a rekey under the new key', async () => {
-  const journal = await openFaultyDatabase({ dreams: [buildDream()] });
-  const draft = { kind: 'dream', ownerId: 'new', body: SECRET_TEXT, updatedAt: '' } as const;
-  let draftWrite;
+it('stores a message, a draft or any other text that arrives meanwhile under the new key', async () => {
+  const journal = await openFaultyDatabase({ dreams: [buildDream({ dreamDate: '2020-01-01' })] });
+  const contents = buildJournalWithText(SECRET_TEXT);
+  let lateWrite;
 
   await rekeyJournal(journal.database, await createJournalKey(nodeCrypto, TEST_PASSPHRASE), () => {
-    draftWrite = journal.database.runTransaction((transaction) => saveDraft(transaction, draft));
+    lateWrite = journal.database.runTransaction((transaction) =>
+      insertJournalContents(transaction, contents),
+    );
   });
-  await draftWrite;
+  await lateWrite;
 
   const { database } = await journal.reopenAfterKill();
   await unlockDatabase(database, TEST_PASSPHRASE);
-  expect(await database.runTransaction(listDrafts)).toMatchObject([draft]);
+  expect(await database.runTransaction(readJournalContents)).toMatchObject({
+    ...contents,
+    dreams: [...contents.dreams, { isUnreadable: false }],
+  });
 });
 
 it.each([

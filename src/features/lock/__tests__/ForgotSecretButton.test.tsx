@@ -83,6 +83,15 @@ it.each([
   expect(await dependencies.secureStore.getItem(getName(journalId))).toBeNull();
 });
 
+it('deletes an export that is still in the cache', async () => {
+  const { fileSharing } = (await openTypedConfirmation()).dependencies;
+  await fileSharing.shareZipFile('export.zip', new Uint8Array());
+
+  await confirmErasure();
+
+  expect([...fileSharing.temporaryFileNames]).toEqual([]);
+});
+
 it('explains that an emailed code cannot replace a forgotten password', async () => {
   const app = await renderLockedApp({ hasLock: true });
   await answerBiometricPrompt(app, 'unavailable');

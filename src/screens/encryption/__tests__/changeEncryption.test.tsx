@@ -7,8 +7,11 @@ import { TEST_PASSWORD } from '@tests/support/authSteps';
 import { TEST_PASSPHRASE } from '@tests/support/encryptedDatabase';
 import { openTab, pressButton } from '@tests/support/interactions';
 import {
+  backgroundApp,
   enterNewPassphrase,
+  findBiometricFailure,
   openEncryptionScreen,
+  queryUnlockScreen,
   renderUnlockedApp,
   setBiometricStatus,
   submitPassphrase,
@@ -111,6 +114,22 @@ describe('turning encryption off', () => {
     await pressButton('Turn off encryption');
 
     expect(await screen.findByText(/The biometric lock will turn off too/)).toBeOnTheScreen();
+  });
+
+  it('does not leave Unlock without a fallback if the app locked meanwhile', async () => {
+    const app = await renderEncryptionScreen({ hasLock: true });
+    setBiometricStatus(app, 'failure');
+    // This is the rekey's first step, so the rest of it runs below Unlock.
+    jest
+      .spyOn(app.dependencies.fileSharing, 'deleteTemporaryFiles')
+      .mockImplementationOnce(async () => {
+        backgroundApp();
+        await findBiometricFailure();
+      });
+
+    await disableEncryption();
+
+    expect(queryUnlockScreen()).toBeNull();
   });
 
   it.each([

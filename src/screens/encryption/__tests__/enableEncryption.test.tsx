@@ -125,6 +125,15 @@ it('puts the key check in the secure store, but not the key', async () => {
   expect(values.has(getJournalKeyName(journalId))).toBe(false);
 });
 
+it('deletes a plaintext export that is still in the cache', async () => {
+  const { fileSharing } = (await renderSignedInApp()).dependencies;
+  await fileSharing.shareZipFile('export.zip', new Uint8Array());
+
+  await enableEncryption();
+
+  expect([...fileSharing.temporaryFileNames]).toEqual([]);
+});
+
 it('reports success when only the secure store fails', async () => {
   const { secureStore } = (await renderSignedInApp()).dependencies;
   jest.spyOn(secureStore, 'setItem').mockRejectedValue(new Error('keychain error'));
