@@ -1,11 +1,15 @@
 import { configure } from '@testing-library/react-native';
+import axios from 'axios';
 import fc from 'fast-check';
+import { Agent } from 'node:http';
 import { format } from 'node:util';
 
 import { resetDeviceState } from './deviceState';
 
 configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 1875 });
+// Node's global agent would keep one socket, and its listeners, alive across test files.
+axios.defaults.httpAgent = new Agent();
 
 let consoleWarnings: string[] = [];
 
