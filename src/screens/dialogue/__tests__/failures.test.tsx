@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import { FieldDecodeError } from '@/storage/errors';
+import { identityCodec } from '@/storage/fieldCodec';
 import { buildMemoryItem } from '@dev/factories';
 import { revokeToken } from '@tests/support/devApi';
 import { setNetworkConnected } from '@tests/support/deviceState';
@@ -129,4 +131,19 @@ it('disables the input and shows a banner offline', async () => {
 
   expect(screen.getByText('Needs connection.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toBeDisabled();
+});
+
+it('lets the user delete an unreadable message', async () => {
+  const decodeField = jest
+    .spyOn(identityCodec, 'decode')
+    .mockImplementation(async (value) =>
+      value === 'corrupt' ? Promise.reject(new FieldDecodeError()) : value,
+    );
+  const { listStoredMessages } = await renderConversation({ messages: [{ body: 'corrupt' }] });
+
+  await pressButton('Delete');
+
+  await waitFor(() => expect(screen.queryByText(/^This entry is damaged/)).not.toBeOnTheScreen());
+  expect(await listStoredMessages()).toEqual([]);
+  decodeField.mockRestore();
 });

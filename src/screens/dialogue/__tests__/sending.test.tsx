@@ -136,8 +136,9 @@ it('gets the reply over HTTP when the socket cannot open', async () => {
   await renderConversation({ dependencies });
 
   await sendMessage('I said yes again');
+  await waitForReplies();
 
-  expect(await screen.findByText(FIRST_MIRROR_REPLY)).toBeOnTheScreen();
+  expect(screen.getByText(FIRST_MIRROR_REPLY)).toBeOnTheScreen();
 });
 
 describe('without consent', () => {
@@ -148,8 +149,9 @@ describe('without consent', () => {
     await sendMessage('I said yes again');
 
     await pressButton('I agree');
+    await waitForReplies();
 
-    expect(await screen.findByText(FIRST_MIRROR_REPLY)).toBeOnTheScreen();
+    expect(screen.getByText(FIRST_MIRROR_REPLY)).toBeOnTheScreen();
   });
 
   it('keeps the draft and sends nothing if the user declines', async () => {
