@@ -1,5 +1,6 @@
 import type { FieldCodec, SqlConnection, SqlValue } from '@/types/database';
 
+import { countRows } from './countRows';
 import { ENCODED_COLUMNS } from './encodedColumns';
 import { decodeOrNull, identityCodec, UNREADABLE_VALUE } from './fieldCodec';
 import type { JournalDatabase } from './JournalDatabase';
@@ -27,7 +28,7 @@ export async function rekeyJournal(
   const nextCodec = nextKey?.codec ?? identityCodec;
   await database.runCodecChange(nextCodec, async (transaction) => {
     const { connection, codec } = transaction;
-    const totalRowCount = await countEncodedRows(connection);
+    const totalRowCount = await countRows(connection, Object.keys(ENCODED_COLUMNS));
     let finishedRowCount = 0;
     for (const [table, columns] of Object.entries(ENCODED_COLUMNS)) {
       let rows = await readPage(connection, table, columns);
@@ -42,15 +43,6 @@ export async function rekeyJournal(
     await saveKeyRecord(transaction, nextKey?.record ?? null);
   });
   await database.attemptVacuum();
-}
-
-async function countEncodedRows(connection: SqlConnection): Promise<number> {
-  const counts = Object.keys(ENCODED_COLUMNS).map((table) => `(SELECT COUNT(*) FROM ${table})`);
-  const row = await connection.getFirstAsync<{ rowCount: number }>(
-    `SELECT ${counts.join(' + ')} AS rowCount`,
-    [],
-  );
-  return row?.rowCount ?? 0;
 }
 
 async function readPage(

@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ToggleRow, useToasts } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -16,17 +15,21 @@ export function BiometricLockRow(): ReactNode {
   const setUpLock = useLockSetup();
   const authenticateUser = useLockAuthentication();
   const disableLockMutation = useDisableLockMutation();
+  const [isBusy, setIsBusy] = useState(false);
 
-  const toggleMutation = useMutation({
-    mutationFn: async (isEnabled: boolean) => {
+  async function toggleLock(isEnabled: boolean): Promise<void> {
+    setIsBusy(true);
+    try {
       if (isEnabled) {
         await setUpLock();
       } else if (await authenticateUser()) {
         await disableLockMutation.mutateAsync();
       }
-    },
-    onError: showError,
-  });
+    } catch (error) {
+      showError(error);
+    }
+    setIsBusy(false);
+  }
 
   return (
     <ToggleRow
@@ -35,8 +38,8 @@ export function BiometricLockRow(): ReactNode {
       label={t('lock.row.label')}
       description={t('lock.row.description')}
       isChecked={biometricLock}
-      disabled={toggleMutation.isPending}
-      onChange={toggleMutation.mutate}
+      disabled={isBusy}
+      onChange={toggleLock}
     />
   );
 }

@@ -85,11 +85,11 @@ it.each([
 
 it('deletes an export that is still in the cache', async () => {
   const { fileSharing } = (await openTypedConfirmation()).dependencies;
-  await fileSharing.shareZipFile('export.zip', new Uint8Array());
+  fileSharing.temporaryFileNames.push('export.zip');
 
   await confirmErasure();
 
-  expect([...fileSharing.temporaryFileNames]).toEqual([]);
+  expect(fileSharing.temporaryFileNames).toEqual([]);
 });
 
 it('explains that an emailed code cannot replace a forgotten password', async () => {
