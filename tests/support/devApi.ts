@@ -15,7 +15,7 @@ export interface TestAccountOptions {
   interpretationCount?: number;
 }
 
-export type TestSession = ApiSchemas['SessionResponse'] & { journalId: string };
+type TestSession = ApiSchemas['SessionResponse'] & { journalId: string };
 
 export function getTestApiUrl() {
   return process.env.TEST_API_URL as string;

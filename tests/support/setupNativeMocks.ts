@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Jest lets a mock factory refer only to variables whose names start with "mock".
+import {
+  getDeviceLocales as mockGetLocales,
+  useFakeNetInfo as mockUseNetInfo,
+} from './deviceState';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('react-native-reanimated', () => ({
@@ -18,12 +24,12 @@ jest.mock(
 
 jest.mock('@react-native-community/netinfo', () => ({
   ...jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-  useNetInfo: jest.requireActual('./deviceState').useFakeNetInfo,
+  useNetInfo: () => mockUseNetInfo(),
 }));
 
 jest.mock('expo-localization', () => ({
-  getLocales: jest.requireActual('./deviceState').getDeviceLocales,
-  useLocales: jest.requireActual('./deviceState').getDeviceLocales,
+  getLocales: () => mockGetLocales(),
+  useLocales: () => mockGetLocales(),
   getCalendars: () => [{ timeZone: 'UTC' }],
 }));
 

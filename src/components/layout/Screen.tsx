@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SkyBackground, type SkyBackgroundProps } from '../graphics/SkyBackground';
 
-export type ScreenProps = PropsWithChildren<ScreenHeaderProps & SkyBackgroundProps>;
+type ScreenProps = PropsWithChildren<ScreenHeaderProps & SkyBackgroundProps>;
 
 /** The background, top safe area and header. The children handle the bottom safe area. */
 export function Screen({ tint, hasStars, children, ...headerProps }: ScreenProps): ReactNode {
