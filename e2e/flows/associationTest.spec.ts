@@ -55,3 +55,18 @@ test('opens a result at a recurring word', async ({ app, page }) => {
 
   await expect(page.getByRole('heading', { name: 'pride' })).toBeInViewport();
 });
+
+test('opens a result at an unflagged answer that a search found', async ({ app, page }) => {
+  await app.openSignedInApp({
+    journal: buildAssociationJournal({
+      answers: { 2: { response: '' }, 12: { response: 'snowdrift' } },
+    }),
+  });
+  await app.pressButton('common.search');
+  await page.getByRole('searchbox').fill('snow');
+
+  await page.getByRole('button', { name: /snow/ }).click();
+
+  await expect(page.getByText('snowdrift', { exact: true }).last()).toBeInViewport();
+  await expect(page.getByText('stem', { exact: true })).toBeInViewport();
+});

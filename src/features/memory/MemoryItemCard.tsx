@@ -44,7 +44,7 @@ export const MemoryItemCard = memo(function MemoryItemCard({
       </View>
       <MemoryItemText item={item} />
       {item.isWithheld && <Notice icon="eye-off" message={t('memory.item.withheld')} />}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.footer]}>
         <View style={styles.flexibleText}>
           <SourceLink item={item} />
         </View>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   header: { columnGap: spacing.sm, marginBottom: spacing.sm },
+  footer: { marginTop: spacing.xs },
   flexibleText: { flexGrow: 1, flexBasis: 120 },
   actions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -spacing.md },
 });

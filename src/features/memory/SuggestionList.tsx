@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, LoadingState, ThemedText } from '@/components';
 import { useTranslation } from '@/i18n';
@@ -28,10 +29,10 @@ export function SuggestionList({ conversationId }: { conversationId: string }): 
   }
   if (!candidates) {
     return (
-      <>
+      <View style={styles.loading}>
         <EmptyState illustration="constellation" message={t('memory.suggestions.loading')} />
         <LoadingState />
-      </>
+      </View>
     );
   }
 
@@ -57,3 +58,7 @@ export function SuggestionList({ conversationId }: { conversationId: string }): 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  loading: { marginVertical: 'auto' },
+});

@@ -12,6 +12,12 @@ import { advanceClock } from '@tests/support/clock';
 import { pressAndroidBack, setAppState } from '@tests/support/deviceState';
 import { DISK_FULL_MESSAGE, failTableWrites } from '@tests/support/failTableWrites';
 import { enterText, openTab, pressButton } from '@tests/support/interactions';
+import {
+  backgroundApp,
+  findBiometricFailure,
+  renderUnlockedApp,
+  unlockWithBiometrics,
+} from '@tests/support/lockSteps';
 
 it('stores each answer at once, and not the practice word', async () => {
   const { readJournal } = await startWordTest();
@@ -104,6 +110,23 @@ it('restarts the timer when the user returns to the app', async () => {
   await answerWord('heart', 1200);
 
   expect((await readJournal()).associationItems).toMatchObject([{ latencyMs: 1200 }]);
+});
+
+it('does not count the time spent on Unlock', async () => {
+  const journal = buildAssociationJournal({ answerCount: 19 });
+  const app = await renderUnlockedApp({ hasLock: true, journal });
+  await openTab('Associations');
+  await pressButton('Resume test');
+  await answerPracticeWord();
+
+  backgroundApp();
+  await findBiometricFailure();
+  advanceClock(30_000);
+  await unlockWithBiometrics(app);
+  await screen.findByText('Word 20 of 20');
+  await answerWord('soup', 1200);
+
+  expect(await screen.findByText('1.2 s')).toBeOnTheScreen();
 });
 
 it('resumes at the next word after a relaunch', async () => {

@@ -146,3 +146,15 @@ it('returns to Reflection after the item is deleted', async () => {
 
   expect(await screen.findByText(/gathers here/)).toBeOnTheScreen();
 });
+
+it('is read-only when a search opens it while memory is off', async () => {
+  await renderReflection([THEME], { journal: { settings: { memoryEnabled: false } } });
+  await pressButton('Search');
+  await enterText('Search your journal', 'saying');
+
+  await pressButton(/Saying yes/);
+
+  await screen.findByRole('switch', { name: 'Memory', checked: false });
+  expect(screen.getByText(THEME.text)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(MEMORY_TEXT_LABEL)).toBeNull();
+});

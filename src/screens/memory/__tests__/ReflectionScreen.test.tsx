@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildConversation, buildMemoryItem, buildMessage } from '@dev/factories';
+import { buildConversation, buildDream, buildMemoryItem, buildMessage } from '@dev/factories';
 import { buildAssociationJournal } from '@tests/support/associationJournal';
 import { findFilesContaining } from '@tests/support/encryptedDatabase';
-import { pressButton, pressControl } from '@tests/support/interactions';
+import { openTab, pressButton, pressControl } from '@tests/support/interactions';
+import { renderUnlockedApp } from '@tests/support/lockSteps';
 import { buildThemes, renderReflection, waitForTextRemoval } from '@tests/support/memorySteps';
 
 const THEME = buildMemoryItem({ text: 'Saying yes' });
@@ -39,6 +40,31 @@ it('shows only the five newest of ten years of themes at first', async () => {
   expect(screen.getByText('Theme 3649')).toBeOnTheScreen();
 });
 
+it('loads older items on Show more', async () => {
+  await renderReflection(buildThemes(7));
+
+  await pressButton('Show more: Themes');
+
+  expect(await screen.findByText('Theme 0')).toBeOnTheScreen();
+});
+
+it('lets an unreadable item be deleted, but not edited', async () => {
+  const { runTransaction } = await renderUnlockedApp({
+    isEncrypted: true,
+    journal: { memoryItems: [THEME] },
+  });
+  await runTransaction(({ connection }) =>
+    connection.execAsync("UPDATE memoryItems SET text = 'x'"),
+  );
+
+  await openTab('Reflection');
+
+  expect(
+    await screen.findByRole('button', { name: /^Delete: This entry is damaged/ }),
+  ).toBeEnabled();
+  expect(screen.queryByRole('button', { name: /^Edit/ })).toBeNull();
+});
+
 it('marks as shared exactly the items that a request holds', async () => {
   const oldQuestion = { ...QUESTION, updatedAt: '2015-01-01T00:00:00.000Z' };
 
@@ -62,6 +88,7 @@ it('expands a long item', async () => {
 
 describe('the source link', () => {
   const sourceId = crypto.randomUUID();
+  const dreamJournal = { dreams: [buildDream({ id: sourceId })] };
   const conversationJournal = {
     conversations: [buildConversation({ id: sourceId })],
     messages: [buildMessage({ conversationId: sourceId, body: 'I said yes again' })],
@@ -69,6 +96,7 @@ describe('the source link', () => {
 
   it.each([
     ['conversation', 'From a conversation', conversationJournal, 'I said yes again'],
+    ['dream', 'From a dream', dreamJournal, 'The flooded house'],
     [
       'association',
       'From a word test',
