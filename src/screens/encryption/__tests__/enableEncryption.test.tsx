@@ -107,7 +107,7 @@ it('shows a progress dialog that Android back cannot dismiss', async () => {
   let finishRekey!: () => void;
   jest
     .spyOn(secureStore, 'setItem')
-    .mockReturnValue(new Promise((resolve) => (finishRekey = resolve)));
+    .mockReturnValue(new Promise((resolve) => (finishRekey = () => resolve(undefined))));
   await submitNewPassphrase();
   const progressBar = await screen.findByRole('progressbar', { name: 'Encrypting your journal' });
 
