@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, RowContent, RowGroup, Sheet, ThemedText } from '@/components';
+import { Button, Icon, Sheet, ThemedText } from '@/components';
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { useLegalPageOpener } from './useLegalPageOpener';
 
 const TOPICS = [
   { name: 'content', icon: 'file-text' },
   { name: 'recipient', icon: 'send' },
+  { name: 'choice', icon: 'sliders' },
 ] as const;
 
 interface AiConsentSheetProps {
@@ -21,16 +24,19 @@ export function AiConsentSheet({ providerName, onClose }: AiConsentSheetProps): 
   return (
     <Sheet title={t('auth.consent.title')} onClose={() => onClose(false)}>
       <ThemedText>{t('auth.consent.message', { providerName })}</ThemedText>
-      <RowGroup footnote={t('auth.consent.footnote')}>
-        {TOPICS.map(({ name, icon }) => (
-          <RowContent
-            key={name}
-            icon={icon}
-            label={t(`auth.consent.${name}.title`)}
-            description={t(`auth.consent.${name}.message`)}
-          />
-        ))}
-      </RowGroup>
+      {TOPICS.map(({ name, icon }) => (
+        <View key={name} style={styles.topic}>
+          <View style={styles.topicTitle}>
+            <Icon name={icon} size={18} color="accent" />
+            <ThemedText role="heading" variant="bodyStrong" style={styles.topicTitleText}>
+              {t(`auth.consent.${name}.title`)}
+            </ThemedText>
+          </View>
+          <ThemedText variant="bodySmall" color="textSecondary">
+            {t(`auth.consent.${name}.message`)}
+          </ThemedText>
+        </View>
+      ))}
       <Button label={t('auth.consent.agree')} onPress={() => onClose(true)} />
       <Button variant="secondary" label={t('common.notNow')} onPress={() => onClose(false)} />
       <Button
@@ -43,3 +49,9 @@ export function AiConsentSheet({ providerName, onClose }: AiConsentSheetProps): 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  topic: { gap: spacing.xs, marginBottom: spacing.xs },
+  topicTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  topicTitleText: { flex: 1 },
+});

@@ -18,7 +18,7 @@ export function LanguageOptions({ onSelect }: { onSelect: (locale: Locale) => vo
   const { t, locale: activeLocale } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('auth.language.title')}>
-      <RowGroup footnote={t('auth.language.message')}>
+      <RowGroup>
         {SUPPORTED_LOCALES.map((locale) => (
           <ToggleRow
             key={locale}

@@ -8,13 +8,14 @@ import { useLegalPageOpener } from './useLegalPageOpener';
 
 const PAGES = ['terms', 'privacy'] as const;
 
-export function TermsNotice(): ReactNode {
+/** Small print at the foot of a screen, with links to the terms and the privacy policy. */
+export function TermsNotice({ message }: { message: string }): ReactNode {
   const { t } = useTranslation();
   const openLegalPage = useLegalPageOpener();
   return (
     <View style={styles.notice}>
       <ThemedText variant="caption" color="textSecondary" align="center">
-        {t('auth.legal.notice')}
+        {message}
       </ThemedText>
       <View style={styles.links}>
         {PAGES.map((page) => (

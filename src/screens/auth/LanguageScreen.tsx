@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, RowGroup, Screen, ScrollContent, useToasts } from '@/components';
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { FormHeading } from '@/features/auth/FormHeading';
 import { JournalLocationRow } from '@/features/auth/JournalLocationRow';
 import { LanguageOptions } from '@/features/auth/LanguageOptions';
 import { CrisisRegionRow } from '@/features/safety/CrisisRegionRow';
 import { useCrisisRegion } from '@/features/safety/useCrisisRegion';
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 import type { Locale } from '@/types/api';
 
 interface LanguageScreenProps {
@@ -25,13 +27,18 @@ export function LanguageScreen({ onSelectLocale }: LanguageScreenProps): ReactNo
   }
 
   return (
-    <Screen hasStars title={t('auth.language.title')}>
+    <Screen hasStars>
       <ScrollContent>
+        <View style={styles.heading}>
+          <FormHeading
+            icon="globe"
+            title={t('auth.language.title')}
+            message={t('auth.language.message')}
+          />
+        </View>
         <LanguageOptions onSelect={onSelectLocale} />
         <RowGroup>
           <CrisisRegionRow />
-        </RowGroup>
-        <RowGroup>
           <JournalLocationRow />
         </RowGroup>
         {/* Not pinned, so that a small screen scrolls past the rows above. */}
@@ -42,5 +49,6 @@ export function LanguageScreen({ onSelectLocale }: LanguageScreenProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm, marginBottom: -spacing.sm },
   button: { marginTop: 'auto' },
 });

@@ -48,7 +48,7 @@ export function NewPasswordScreen({
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
         <NewPasswordFields form={form} />
-        {purpose === 'signUp' && <TermsNotice />}
+        {purpose === 'signUp' && <TermsNotice message={t('auth.legal.notice')} />}
       </ScrollContent>
     </Screen>
   );

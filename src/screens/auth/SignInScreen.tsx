@@ -70,7 +70,7 @@ export function SignInScreen({ navigation }: SignedOutRouteProps<'SignIn'>): Rea
             </View>
           </>
         )}
-        <TermsNotice />
+        <TermsNotice message={t('auth.legal.notice')} />
       </ScrollContent>
     </Screen>
   );
