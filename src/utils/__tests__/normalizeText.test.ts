@@ -5,6 +5,9 @@ import { normalizeText, splitNormalizedWords } from '../normalizeText';
 describe('normalizeText', () => {
   it.each([
     ['Вода', 'вода'],
+    ['с\u0450', 'се'],
+    ['с\u00e8', 'се'],
+    ['ѝ', 'и'],
     ['Sueño', 'sueno'],
     ['Straße', 'strasse'],
     ['  deep \n water ', 'deep water'],
