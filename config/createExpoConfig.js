@@ -55,6 +55,7 @@ module.exports = function createExpoConfig({ name, applicationId, root }) {
       // Listed before expo-notifications, because mods run in reverse order.
       `${root}/config/withoutPushEntitlement`,
       `${root}/config/withJournalBackup`,
+      `${root}/config/withoutDebugLogs`,
       ['expo-localization', { supportedLocales: LOCALES }],
       ['expo-notifications', { icon: `${images}/notification-icon.png`, color: '#55249A' }],
       ['expo-secure-store', { configureAndroidBackup: false }],
