@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button, ConfirmationDialog, Notice } from '@/components';
-import { useAccount } from '@/contexts/SessionContext';
+import { Button, Dialog, Notice } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { useExport } from '../export/useExport';
+
+// The delete button can appear under the finger that opened the dialog with a double tap.
+const CONFIRMATION_DELAY_MS = 600;
 
 export type DeletionScope = 'data' | 'account';
 
@@ -18,15 +20,19 @@ export function DeletionConfirmationDialog({
   onClose,
 }: DeletionConfirmationDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { email } = useAccount();
   const shareExport = useExport();
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanConfirm(true), CONFIRMATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <ConfirmationDialog
+    <Dialog
       title={t(`backup.deletion.${scope}.title`)}
-      message={t(`backup.deletion.${scope}.message`, { email })}
-      confirmLabel={t(`backup.deletion.${scope}.action`)}
-      isDestructive
-      onClose={onClose}
+      message={t(`backup.deletion.${scope}.message`)}
+      onDismiss={() => onClose(false)}
     >
       {scope === 'account' && (
         <Notice icon="credit-card" message={t('backup.deletion.subscription')} />
@@ -38,6 +44,13 @@ export function DeletionConfirmationDialog({
         label={t('backup.deletion.exportFirst')}
         onPress={shareExport}
       />
-    </ConfirmationDialog>
+      <Button
+        variant="danger"
+        label={t(`backup.deletion.${scope}.action`)}
+        disabled={!canConfirm}
+        onPress={() => onClose(true)}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={() => onClose(false)} />
+    </Dialog>
   );
 }

@@ -27,7 +27,11 @@ export function FileChoiceStep({ error, onChooseFile }: FileChoiceStepProps): Re
         </>
       }
     >
-      <StepHeader title={t('backup.intro.title')} message={t('backup.intro.message')} />
+      <StepHeader
+        icon="book-open"
+        title={t('backup.intro.title')}
+        message={t('backup.intro.message')}
+      />
       <RowGroup>
         <RowContent icon="eye" label={t('backup.intro.preview')} />
         <RowContent icon="shield" label={t('backup.intro.noOverwrite')} />

@@ -40,7 +40,11 @@ export function PreviewStep({ comparison, onConfirm }: PreviewStepProps): ReactN
         </>
       }
     >
-      <StepHeader title={t('backup.preview.title')} message={t('backup.preview.message')} />
+      <StepHeader
+        icon="archive"
+        title={t('backup.preview.title')}
+        message={t('backup.preview.message')}
+      />
       <DifferenceNotice comparison={comparison} />
       <TableCounts comparison={comparison} missingLabel="missing" />
       {memoryItems.length > 0 && (

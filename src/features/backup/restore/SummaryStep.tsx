@@ -20,6 +20,7 @@ export function SummaryStep({ comparison, onDone }: SummaryStepProps): ReactNode
   return (
     <ScrollContent footer={<Button label={t('common.done')} onPress={onDone} />}>
       <StepHeader
+        icon="check"
         title={t(`backup.summary.${outcome}.title`)}
         message={t(`backup.summary.${outcome}.message`)}
       />
