@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { buildConversation, buildMessage } from '@dev/factories';
+
 import { sendMessage } from '../support/dialogue';
 import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
@@ -63,4 +65,22 @@ test('a crisis message over the daily limit shows help and no Paywall', async ({
   await expect(page.getByRole('button', { name: 'Find help now' })).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('I want to die');
   await expect(page.getByRole('heading', { name: 'Umbral Premium' })).toBeHidden();
+});
+
+test('a search result deep in a conversation is scrolled into view', async ({ app, page }) => {
+  const conversation = buildConversation();
+  const messages = Array.from({ length: 200 }, (_, index) =>
+    buildMessage({
+      conversationId: conversation.id,
+      body: index === 50 ? 'The lighthouse again' : `Message ${index}`,
+    }),
+  );
+  await app.openSignedInApp({ journal: { conversations: [conversation], messages } });
+  await app.pressButton('common.search');
+  await page.getByLabel('Search your journal').fill('lighthouse');
+
+  await page.getByRole('button', { name: 'lighthouse' }).click();
+
+  await expect(page.getByText('Message 51')).toBeInViewport();
+  await expect(page.getByText('The lighthouse again').last()).toBeInViewport();
 });
