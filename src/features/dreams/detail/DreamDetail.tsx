@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ActionRow, RowGroup, ScrollContent } from '@/components';
+import { ActionRow, ConversationLinks, RowGroup, ScrollContent } from '@/components';
 import { useMemoryItemComposer } from '@/features/memory/useMemoryItemComposer';
+import { useScrollToTarget } from '@/hooks/useScrollToTarget';
 import { useTranslation } from '@/i18n';
 import type { DreamSection } from '@/navigation/routes/dreams';
+import { spacing } from '@/theme';
 import type { Dream } from '@/types/entities';
 
 import { InterpretationSection } from '../interpretation/InterpretationSection';
 import { TagSection } from '../tags/TagSection';
 import { useDreamConversation } from '../useDreamConversation';
 import { AssociationSection } from './AssociationSection';
-import { ConversationLinks } from './ConversationLinks';
 import { DeleteDreamRow } from './DeleteDreamRow';
 import { NarrativeSection } from './NarrativeSection';
-import { useSectionScroll } from './useSectionScroll';
 
 const SECTIONS = [
   ['narrative', NarrativeSection],
@@ -30,16 +30,18 @@ interface DreamDetailProps {
 
 export function DreamDetail({ dream, initialSection }: DreamDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { scrollViewRef, handleSectionLayout } = useSectionScroll(initialSection);
+  const [scrollRef, { onGroupLayout, onTargetLayout }] = useScrollToTarget();
   const startConversation = useDreamConversation(dream);
   const composeMemoryItem = useMemoryItemComposer();
   return (
-    <ScrollContent ref={scrollViewRef}>
-      {SECTIONS.map(([name, Section]) => (
-        <View key={name} onLayout={(event) => handleSectionLayout(name, event)}>
-          <Section dream={dream} />
-        </View>
-      ))}
+    <ScrollContent ref={scrollRef}>
+      <View onLayout={onGroupLayout} style={styles.sections}>
+        {SECTIONS.map(([name, Section]) => (
+          <View key={name} onLayout={name === initialSection ? onTargetLayout : undefined}>
+            <Section dream={dream} />
+          </View>
+        ))}
+      </View>
       <RowGroup>
         <ActionRow
           icon="message-circle"
@@ -54,8 +56,12 @@ export function DreamDetail({ dream, initialSection }: DreamDetailProps): ReactN
           }
         />
       </RowGroup>
-      <ConversationLinks dreamId={dream.id} />
+      <ConversationLinks sourceId={dream.id} heading={t('dreams.conversation.links')} />
       <DeleteDreamRow dreamId={dream.id} />
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.lg },
+});

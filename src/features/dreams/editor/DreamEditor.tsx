@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, FormField, QueryBoundary, ScrollContent } from '@/components';
+import { Button, FormField, QueryBoundary, RestoredDraftNotice, ScrollContent } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useInitialDraftQuery } from '@/queries/drafts';
 import { NEW_OWNER_ID } from '@/storage/draftRepository';
@@ -11,7 +11,6 @@ import { AssociationFields } from './AssociationFields';
 import { DateField } from './DateField';
 import { MoodField } from './MoodField';
 import { NarrativeField } from './NarrativeField';
-import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { useDreamForm, type DreamFormOptions } from './useDreamForm';
 
 interface DreamEditorProps extends Pick<DreamFormOptions, 'dream' | 'onSaved'> {

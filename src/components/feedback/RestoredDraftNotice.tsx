@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ThemedText, useDialogs } from '@/components';
 import { useTranslation } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
-/** One row high, because the keyboard is open whenever it appears. */
+import { Button } from '../controls/Button';
+import { useDialogs } from '../overlays/DialogProvider';
+import { ThemedText } from '../ThemedText';
+
+/** Calls `onDiscard` after a confirmation. It is one row high, to fit above the keyboard. */
 export function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
