@@ -22,6 +22,21 @@ test('an encrypted journal opens with its passphrase after a reload', async ({ a
   await expect(page.getByText(memoryItem.text)).toBeVisible();
 });
 
+test('a forgotten passphrase leads to an empty journal', async ({ app, page, t }) => {
+  await app.openSignedInApp({ journal: { memoryItems: [buildMemoryItem()] } });
+  await enableEncryption({ app, page, t });
+  await page.reload();
+
+  await app.pressButton('lock.passphrase.forgot');
+  acceptNextBiometricPrompt(page);
+  await app.pressButton('lock.erase.action');
+  await page.getByRole('dialog').getByRole('textbox').fill(t('lock.erase.word'));
+  await app.pressButton('lock.erase.submit');
+
+  await app.openTab('Reflection');
+  await expect(page.getByText(t('memory.empty'))).toBeVisible();
+});
+
 test('unlocking returns to the same scroll position', async ({ app, page, t }) => {
   await app.openSignedInApp({ account: { password: PASSWORD } });
   await enableLock({ app, page, t });

@@ -16,6 +16,7 @@ type Operation<Result> = (transaction: Transaction) => Promise<Result>;
  */
 export class JournalDatabase {
   private readonly mutex = new Mutex();
+  private isClosed = false;
 
   constructor(
     private readonly connection: SqlConnection,
@@ -68,8 +69,14 @@ export class JournalDatabase {
     });
   }
 
+  /** Idempotent, because erasing a journal closes it before its provider does. */
   closeConnection(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.closeAsync());
+    return this.mutex.runExclusive(async () => {
+      if (!this.isClosed) {
+        await this.connection.closeAsync();
+        this.isClosed = true;
+      }
+    });
   }
 
   private truncateWal(): Promise<void> {

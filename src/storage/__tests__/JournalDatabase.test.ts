@@ -78,6 +78,17 @@ it('finishes a running transaction before it closes', async () => {
   await expect(write).resolves.toBeUndefined();
 });
 
+it('closes its connection only once', async () => {
+  const database = await openTestDatabase();
+  const closeAsync = await database.runTransaction(async ({ connection }) =>
+    jest.spyOn(connection, 'closeAsync'),
+  );
+
+  await Promise.all([database.closeConnection(), database.closeConnection()]);
+
+  expect(closeAsync).toHaveBeenCalledTimes(1);
+});
+
 it('leaves no deleted text in the file or its WAL', async () => {
   const { database, directory } = await openFaultyDatabase({ dreams: [dream] });
 
