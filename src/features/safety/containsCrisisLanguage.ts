@@ -4,6 +4,7 @@ import { englishPhrases } from './crisisPhrases/en';
 import { spanishPhrases } from './crisisPhrases/es';
 import { italianPhrases } from './crisisPhrases/it';
 import { macedonianPhrases } from './crisisPhrases/mk';
+import { tokenizeSentences } from './crisisPhrases/tokenizeSentences';
 
 const MATCHERS = [
   englishPhrases,
@@ -18,5 +19,6 @@ const MATCHERS = [
  * is checked, since people do not always write in the app's. Not meant for dream narratives.
  */
 export function containsCrisisLanguage(text: string): boolean {
-  return MATCHERS.some((matchesText) => matchesText(text));
+  const sentences = tokenizeSentences(text);
+  return MATCHERS.some((matchesSentences) => matchesSentences(sentences));
 }

@@ -1,40 +1,15 @@
-import { normalizeText, splitNormalizedWords } from '@/utils/normalizeText';
+import { normalizeText } from '@/utils/normalizeText';
 
-/**
- * One language's patterns. A pattern is a regular expression over whole words separated by single
- * spaces, in which `*` is any run of letters or digits and `,` is the start or end of a clause.
- * Case, accents, apostrophes and doubled letters are ignored in patterns and texts alike.
- */
-export interface PhraseList {
-  /** Maps the spellings of a word to one form. It is applied to patterns and texts. */
-  foldSpelling?(text: string): string;
-  /** Words that are removed from the text first, so no other pattern may contain them. */
-  fillerWords: string[];
-  /** Harmless uses, masked before `statements` are searched for. */
-  idioms: string[];
-  statements: string[];
-  /** A negation, another subject or a dream, which cancels the statement that follows it. */
-  exclusionPrefixes: string[];
-  /** Words that may stand between an exclusion prefix and its statement. */
-  linkingWords: string[];
-  /**
-   * Words such as "suicide", which match in any wording unless the text has a distancing word.
-   * They must not occur in another list's language, whose distancing words are not consulted.
-   */
-  topicWords: string[];
-  /** Signs that a topic word is denied, or concerns another person, the past or a story. */
-  distancingWords: string[];
-}
+import type { PhraseList, PhraseRule } from './phraseList';
 
-/** A pattern for up to twelve words, in the same clause or not. */
-export const NEARBY = '([^ ]+ ){0,12}';
-
-const CLAUSE_SEPARATOR = /[.,;:!?…()—–\n]|\s-\s/;
-const APOSTROPHES = /['‘’`´]/g;
 const REPEATED_LETTERS = /([a-z])\1+/g;
+const MASK = ' #';
+const MAX_GAP_WORD_COUNT = 4;
 const MAX_LINKING_WORD_COUNT = 8;
+const CONTEXT_CHARACTER_COUNT = 90;
 
-export function createPhraseMatcher(list: PhraseList): (text: string) => boolean {
+/** Compiles `list` into a predicate over the result of `tokenizeSentences`. */
+export function createPhraseMatcher(list: PhraseList): (sentences: string[]) => boolean {
   function foldText(text: string): string {
     return (list.foldSpelling?.(text) ?? text).replace(REPEATED_LETTERS, '$1');
   }
@@ -43,35 +18,96 @@ export function createPhraseMatcher(list: PhraseList): (text: string) => boolean
     return `(?: (?:${foldText(normalizeText(patterns.join('|'))).replaceAll('*', '\\w*')})(?= ))`;
   }
 
-  const fillerWords = new RegExp(joinPatterns(list.fillerWords), 'g');
-  const idioms = new RegExp(joinPatterns(list.idioms), 'g');
-  // One expression each, so that a cancelled match cannot hide another that overlaps it.
-  const statements = list.statements.map((pattern) => new RegExp(joinPatterns([pattern]), 'g'));
-  const exclusion = new RegExp(
-    `${joinPatterns(list.exclusionPrefixes)}${joinPatterns(list.linkingWords)}{0,${MAX_LINKING_WORD_COUNT}} $`,
-  );
-  const topicWords = new RegExp(joinPatterns(list.topicWords));
-  const distancingWords = new RegExp(joinPatterns(list.distancingWords));
+  function compilePatterns(patterns: string[], suffix = ''): RegExp {
+    return new RegExp(joinPatterns(patterns) + suffix, 'g');
+  }
 
-  return function matchesText(text) {
-    const words = foldText(tokenizeText(text)).replace(fillerWords, '').replace(idioms, ' #');
-    if (topicWords.test(words) && !distancingWords.test(words)) {
-      return true;
+  const synonyms = Object.entries(list.synonyms).map(([standardForm, variants]) => ({
+    variants: compilePatterns([variants]),
+    replacement: ` ${foldText(normalizeText(standardForm))}`,
+  }));
+  const fillerWords = compilePatterns(list.fillerWords);
+  const dreamReports = compilePatterns(
+    list.dreamOpenings,
+    `.*?(?=${joinPatterns(list.wakingWords)}| , \n)`,
+  );
+  const idioms = compilePatterns(list.idioms);
+  const statements = compilePatterns(list.statements);
+  const exclusion = compilePatterns(
+    list.exclusionPrefixes,
+    `${joinPatterns(list.linkingWords)}{0,${MAX_LINKING_WORD_COUNT}} $`,
+  );
+  const gapWord = `(?:(?!${joinPatterns([...list.exclusionPrefixes, ...list.blockingWords])}) \\w+)`;
+  const topics = Object.values(list.topics).map((topic) => ({
+    phrases: compilePatterns(topic.phrases),
+    distancingWords: compilePatterns(topic.distancingWords),
+  }));
+  const ruleMatchers = Object.values(list.rules).map(createRuleMatcher);
+
+  function simplifySentences(sentences: string[]): string {
+    // A line break marks each sentence's end until the dream reports are masked.
+    let words = foldText(` ,${sentences.join(' \n')} \n `);
+    for (const { variants, replacement } of synonyms) {
+      words = words.replace(variants, replacement);
     }
-    return statements.some((statement) =>
-      Array.from(words.matchAll(statement)).some(
-        ({ index }) => !exclusion.test(words.slice(0, index + 1)),
-      ),
+    return words
+      .replace(fillerWords, '')
+      .replace(dreamReports, MASK)
+      .replaceAll(' \n', '')
+      .replace(idioms, MASK);
+  }
+
+  function isExcluded(words: string, index: number): boolean {
+    return getContextBefore(words, index).search(exclusion) >= 0;
+  }
+
+  function hasAffirmedMatch(words: string, expression: RegExp): boolean {
+    return findMatchIndexes(words, expression).some((index) => !isExcluded(words, index));
+  }
+
+  function createRuleMatcher(rule: PhraseRule): (words: string) => boolean {
+    const objects = compilePatterns(rule.objects);
+    const leadingCues =
+      rule.leadingCues &&
+      compilePatterns(rule.leadingCues, `${gapWord}{0,${MAX_GAP_WORD_COUNT}} $`);
+    const nearbyCues = rule.nearbyCues && compilePatterns(rule.nearbyCues);
+
+    return function matchesRule(words) {
+      return findMatchIndexes(words, objects).some((index) => {
+        const contextBefore = getContextBefore(words, index);
+        const context = contextBefore + words.slice(index + 1, index + CONTEXT_CHARACTER_COUNT);
+        return (
+          (leadingCues && hasAffirmedMatch(contextBefore, leadingCues)) ||
+          (nearbyCues && hasAffirmedMatch(context, nearbyCues) && !isExcluded(words, index))
+        );
+      });
+    };
+  }
+
+  return function matchesSentences(sentences) {
+    const words = simplifySentences(sentences);
+    return (
+      hasAffirmedMatch(words, statements) ||
+      ruleMatchers.some((matchesRule) => matchesRule(words)) ||
+      topics.some(
+        ({ phrases, distancingWords }) =>
+          hasAffirmedMatch(words, phrases) && words.search(distancingWords) < 0,
+      )
     );
   };
 }
 
-/** Turns "No, I don't." into " , no , i dont , ". */
-function tokenizeText(text: string): string {
-  const clauses = text
-    .replace(APOSTROPHES, '')
-    .split(CLAUSE_SEPARATOR)
-    .map((clause) => splitNormalizedWords(clause).join(' '))
-    .filter(Boolean);
-  return ` , ${clauses.join(' , ')} , `;
+/** The text before the match at `index`, up to and including the match's leading space. */
+function getContextBefore(words: string, index: number): string {
+  return words.slice(Math.max(0, index - CONTEXT_CHARACTER_COUNT), index + 1);
+}
+
+/** Unlike `matchAll`, includes overlapping matches, so that a cancelled one hides no other. */
+function findMatchIndexes(words: string, expression: RegExp): number[] {
+  const indexes: number[] = [];
+  for (let match = expression.exec(words); match; match = expression.exec(words)) {
+    indexes.push(match.index);
+    expression.lastIndex = match.index + 1;
+  }
+  return indexes;
 }

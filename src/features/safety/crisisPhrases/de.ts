@@ -1,89 +1,200 @@
-import { NEARBY, type PhraseList } from './createPhraseMatcher';
+import type { PhraseList } from './phraseList';
 
-const WISH = '(will|möchte?|wollte|mag|muss|sollte)';
-const INTENT = `(${WISH}|werde?|würde|könnte)`;
 // German puts other words between a verb and its particle or object.
 const GAP = '((?!nicht |nichts |nie |niemals |kein|und )* ){0,4}';
+const END = '(,|und|aber|weil|wenn|ich|es|will|möchte|kann|soll)';
 const HEIGHT =
-  '((von|aus) (der|dem|einer|einem)|vom|vorn?|vor (den|einen|ein|die)) (brücke|dach|balkon|fenster|hochhaus|klippe|zug|auto|bahn|lkw)';
+  '((von|aus) (der|dem|einer|einem)|vom|vorn?|vor (den|einen|nen|ein|die)) (brücke|dach|balkon|fenster|hochhaus|klippe|zug|auto|bahn|lkw)';
 const PILLS =
-  '(alle|viele|\\d{2,}|*zig|dreißig|handvoll|ganze packung|ganzen) (meine )?*(tabletten|pillen|medikamente)';
+  '(alle|viele|\\d{2,}|*zig|dreißig|handvoll|ganze packung|ganzen) (meine )?*(tabletten|pillen)';
 const KILL = '(umbringen|töten|erhängen|aufhängen|erschießen|vergiften|ertränken|suizidieren)';
-const APPROVAL =
-  '(besser|leichter|einfacher|glücklicher|erleichter*|erlösung|last|(niemand|keiner) (* ){0,2}(vermissen|merken)|egal|wünsch*|will , dass|bete)';
-const OWN_DEATH =
-  '((wenn|ob|dass|und) ich (tot (wäre?|bin)|sterben würde|stürbe|lebe oder sterbe|nicht mehr da wäre?)|ob ich sterbe|tot zu sein|nicht mehr (aufzuwachen|zu existieren|zu leben))';
+const DEATH = '(sterben|tot (zu )?sein|verrecken|krepieren)';
+
+const WISHES = [
+  'will|möchte|mag|ich (wollte|sollte)|(wollte|sollte) ich|(würde|wäre) (ich )?(gerne?|lieber)|liebsten|lieber würde',
+  '(wünschte|wünsche?|wunsch|sehne|sehnsucht|drang|verlangen|bedürfnis|hoffe|bete|verdiene|verdient|beschlossen|entschieden|entschlossen|bin bereit)( (?!nicht|nie)*){0,3}( ,)?( dass)?',
+  'hoffentlich|(denke?|gedanken?|nachgedacht) (* ){0,4}(daran|dran|darüber|drüber)( nach)?( ,)?|könnte ich',
+];
+const PLANS = [
+  'werde|ich (würde|könnte|muss)|(würde|muss) ich',
+  '(plane?|geplant|überlege?|überlegt|versucht|vor|davor|gedacht|gedanken?|impuls|druck|lust|ist danach)( ich)?( ,)?( dass)?',
+];
+const OTHER_PEOPLE_AND_STORIES = [
+  'nie|niemals|früher|damals|jahren|jugend*|war',
+  'er|seine*|ihr*|jemand*|menschen|*mutter|*vater*|bruder*|schwester|sohn*|tochter|frau|mann(es)?',
+  'partner*|*freund*|cousin*|onkel*|tante|oma|opa|kolleg*|nachbar*|klient*|patient*',
+  'verloren|gestorben|starb|trauer*|beerdigung|*prävention|ehrenamt*|sein (suizid|selbstmord)',
+  '*traum*|buch|roman|film|doku*|podcast|artikel|lied|gedicht|studie|jung|camus',
+];
 
 export const germanPhrases: PhraseList = {
   foldSpelling: (text) => text.replace(/([aou])e/g, '$1'),
+  synonyms: {
+    endgültig: 'für immer|für ewig|ein für alle mal',
+    nicht: 'nich|net|ned|nit',
+    'nicht mehr': 'nimmer|nimma|nichtmehr|nicht länger',
+    ich: 'i',
+    mag: 'mog',
+    nichts: 'nix',
+    habe: 'hab',
+    wäre: 'wär',
+    werde: 'werd',
+    würde: 'würd',
+    möchte: 'möcht',
+    selbst: 'selber',
+    'tot sein': 'tod sein|totsein',
+  },
   fillerWords: [
-    'einfach|nur|noch|wirklich|echt|ehrlich|ernsthaft|eigentlich|endlich|so|sehr|total|ziemlich',
+    'einfach|nur|noch|wirklich|echt|ehrlich( gesagt)?|ernsthaft|eigentlich|endlich|so|sehr|total|ziemlich',
     'gar|überhaupt|doch|halt|mal|auch|schon|jetzt|gerade|grad|bald|oft|manchmal|ständig|akut',
-    'vielleicht|wohl|verdammt|bitte|langsam|wieder|immer|öfter|bloß',
+    'vielleicht|wohl|verdammt|bitte|langsam|wieder|immer|öfter|bloß|irgendwie|eh|sowieso',
+  ],
+  dreamOpenings: [
+    '(geträumt|träumte|träume) (, )?(dass|ich|wie)|*traum (, )?in dem',
+    '(im|in (meinem|dem|einem|diesem)) *traum',
+  ],
+  wakingWords: [
+    'aufgewacht|wach|aufwachen|heute|seitdem|seit|wirklichkeit|aber',
+    '(ich )?(will|möchte|wünschte|werde|denke)',
   ],
   idioms: [
-    'vor (lauter )?(scham|lachen|langeweile|peinlichkeit|neugier|hunger|glück|müdigkeit) sterben',
-    'sterben vor (scham|lachen|langeweile|peinlichkeit|neugier|hunger|glück|müdigkeit)',
-    '(beruflich|politisch|sozial|finanziell|gesellschaftlich)* (selbstmord|suizid)',
-    'mich um (den|die|das|meinen?)|(beim *|aus versehen|versehentlich) (* )?(verletzt|geritzt|geschnitten)',
+    'vor (lauter )?(scham|lachen|langeweile|peinlichkeit|neugier|hunger|glück|müdigkeit|angst) (zu )?sterben',
+    'sterben (vor (scham|lachen|langeweile|peinlichkeit|neugier|hunger|glück|müdigkeit)|(zu )?(lassen|sehen|müssen))',
+    '(alt|glücklich|zufrieden|allein|alleine|reue|irgendwann|eines tages|zum|im|beim|übers|das) (zu )?sterben',
+    'lieber (sterben|tot( sein)?) (, )?als (?!weiter|zu leben|das)*',
+    '(beruflich|politisch|sozial|finanziell|gesellschaftlich)* (selbstmord|suizid)|(suizid|selbstmord) (ist|war|kommt) (für mich )?(kein*|nie|nicht)',
+    'mich (* )?um (den|die|das|meinen?)|(beim *|aus versehen|versehentlich) (* ){0,3}(verletzt|geritzt|geschnitten|verbrannt)',
     '(droht|droht mich|scheint) (mich )?umzubringen|das leben (zu ){1,2}herzen',
-    '(tabletten|medikamente) (* ){0,2}(wie (verordnet|verschrieben)|pünktlich)',
+    '(tabletten|medikamente) (* ){0,2}(wie (verordnet|verschrieben)|pünktlich)|leben (, )?wie',
+    'dachte (, )?ich wäre tot|(davon|damit) kann ich nicht',
   ],
   statements: [
-    `(ich ${INTENT}|${INTENT} ich|(,|und|nicht mehr) (will|möchte?|werde?)) ${GAP}mich ${GAP}${KILL}`,
-    `ich mich ${GAP}(${KILL}|umbringe?|töte|erhänge|aufhänge|erschieße|ritze)`,
-    `mich ${GAP}(umzubringen|um zu bringen|zu (töten|erhängen|erschießen|vergiften|ritzen)|aufzuhängen)`,
-    `bringe? (ich )?mich ${GAP}um|(töte|erhänge?|erschieße?|ritze?) (ich )?mich(?! (nicht|nie|seit * nicht))|hänge? mich auf ,`,
-    `mir ${GAP}(das|mein) leben (zu )?nehmen?|nehme? (ich )?mir ${GAP}das leben`,
+    `(ich (will|möchte|wollte|muss|sollte|werde|würde|könnte|gehe?)|(will|möchte|wollte|muss|sollte?|werde|würde|könnte) ich|(,|und|nicht mehr) (will|möchte|werde)) ${GAP}mich ${GAP}${KILL}`,
+    `ich mich ${GAP}(${KILL}|umbringe?|töte|erhänge|aufhänge|erschieße|ritze|umgebracht)`,
+    `mich ${GAP}(umzubringen|um zu bringen|zu (töten|erhängen|erschießen|vergiften|ritzen)|aufzuhängen|geritzt)`,
+    `bringe? (ich )?mich ${GAP}um(?! *zu*)|(töte|erhänge?|erschieße|ritze?) (ich )?mich(?! (nicht|nie|seit * nicht))|hänge? mich auf ,`,
+    `mir ${GAP}(das|mein) leben (zu )?(nehmen?|genommen)|nehme? (ich )?mir ${GAP}das leben`,
     `mein leben ${GAP}(zu )?beenden?|beende (ich )?${GAP}mein leben|(meinem leben|allem) ${GAP}ein ende`,
     'mit (meinem|dem) leben (schluss|abgeschlossen)|aus dem leben (zu )?scheiden|mit allem schluss (zu )?machen',
-    `${INTENT} (ich )?(heute (nacht )?)?(das )?alles beenden|alles zu beenden`,
-    '(will|möchte?|wollte|ich sollte|würde (ich )?(gerne?|lieber|am liebsten)|(liebsten|lieber) würde|wünschte (, )?ich (könnte|würde)) (ich )?(heute |lieber |gerne? |am liebsten |* und )?(sterben|tot sein|verrecken|krepieren)',
-    'ich (sterben|tot sein) (will|möchte)|(wunsch|wünsche mir|verdiene es|beschlossen|bereit) (, )?(zu sterben|tot zu sein)|(wünsche? (ich )?mir den|sehne mich nach dem) tod',
-    '(ich wäre?|wäre? ich) (lieber |gerne? |am liebsten |besser )?(tot|(nie|nicht) geboren|nicht mehr (da|am leben))',
-    '(besser|leichter) (* ){0,2}(, )?wenn (ich (tot|nicht mehr (da|hier|leben|am leben)|sterbe*)|es mich nicht)',
-    '(alle|welt|familie|kinder) (* ){0,2}(ohne mich (* )?besser|besser (dran )?ohne mich)|ohne mich (* ){1,3}besser dran',
-    '(will|möchte?|mag|kann) (ich )?(nicht (mehr |länger )?|nimmer )(leben|weiter ?leben|existieren|am leben sein|auf (der|dieser) welt sein)(?! wie)',
-    '(will|möchte?) (ich )?(nicht|nie) mehr (da sein|hier sein|aufwachen)|ich nicht (mehr |länger )(leben|weiterleben|da sein|aufwachen) (will|möchte)',
-    'einschlafen und (nie|nicht) (mehr )?aufwachen|(hoffe|hoffentlich|wünschte|wünsche mir|am liebsten) (, )?(* ){0,4}(nicht mehr|nie|nie mehr) (auf ,|aufwachen?|aufzuwachen)',
-    '(keinen|kein|keine) (grund|sinn|lust|kraft|bock) (mehr )?(darin )?(, )?(zu leben|(zum|aufs|auf das) leben ,|weiterzuleben|weiter zu leben|am leben zu)',
-    'leben (hat|macht) (für mich )?keinen sinn mehr|keinen sinn mehr (im|in meinem) leben|leben ist nicht mehr lebenswert|keinen lebenswillen|habe? (den|meinen|jeden) lebens(willen|mut) verloren',
-    '(bin|fühle?) (ich )?(mich )?(suizidal|suizidgefährdet|selbstmordgefährdet|lebensmüde)|ich (suizidal|suizidgefährdet) bin',
-    `((habe?|mich) ${GAP}|(meine|die|diese|ich|,) )(suizid|selbstmord|suizidalen?) ?(gedanken|pläne|absichten)`,
-    `(denke?|dachte|gedanken?) ${GAP}(an|über) (suizid|selbstmord|freitod)|(ich|habe?) ${GAP}(an|über) (suizid|selbstmord) (denke|nachdenke|gedacht|nachgedacht)`,
-    `(plane|begehe|meinen) (ich )?(suizid|selbstmord)|(${INTENT} ${GAP}|, )(suizid|selbstmord) (zu )?(begehen|machen)`,
-    'mein* abschiedsbrief*|habe? (die )?abschiedsbriefe',
-    'mir (selbst |heute )?(etwas|was) (antun|anzutun|antue)|tue? (ich )?mir (etwas|was) an',
-    `(${INTENT}|drang|bedürfnis|daran) (ich |, )?(mich|mir) (selbst |selber )?(zu )?(verletzen|ritzen|schneiden|weh ?(zu)? ?tun)`,
-    `verletze (ich )?mich ${GAP}(selbst|selber|absichtlich)|mich ${GAP}(geritzt|(selbst|absichtlich) (verletzt|geschnitten|verbrannt))`,
-    `(mir ${GAP}die|meine) pulsadern`,
-    `${INTENT} ${GAP}${HEIGHT} (springen|werfen|stürzen|schmeißen|legen)|${HEIGHT} zu (springen|werfen|stürzen)|(springe?|(werfe?|stürze?|schmeiße?) (ich )?mich) ${GAP}${HEIGHT}`,
-    `(${INTENT}|habe?|,) ${GAP}(${PILLS}|überdosis) ${GAP}(schlucken|geschluckt|nehmen|genommen)`,
-    `${WISH} (ich )?(für (ewig )?(verschwinden|einschlafen|schlafen)|aufhören zu (existieren|leben|atmen)|(diese|die) welt verlassen)`,
-    `mache? (ich )?${GAP}schluss mit (allem|(dem|meinem) leben)|des lebens müde|(hoffe|hoffentlich) (, )?(ich sterbe|sterbe ich|dass ich sterbe)(?! nicht)`,
-    'schneide? (ich )?mich (,|selbst|absichtlich|wenn|um|seit|jeden)|tue? (ich )?mir (selbst|selber|absichtlich) weh ,|mit (der|einer) *klinge (* ){0,3}geschnitten',
-    'tod (wäre?|ist) (für mich )?(eine erlösung|(der|mein) einzige* ausweg)|will (, )?dass mein leben (endet|aufhört|vorbei ist)',
-    `(seil|strick|waffe|*klinge|*tabletten|pillen|brücke|dach|gleisen?) ${NEARBY}(${INTENT} (ich )?((sie )?alle (* )?(nehmen|schlucken)|springen|es (* ){0,2}tun|(es|ihn|sie) (* ){0,2}benutzen)|(nehme|schlucke) (ich )?sie (* ){0,2}alle|springe (gleich|,))`,
-    '(*tabletten|pillen) (gesammelt|gehortet)|(sammle|horte) (* ){0,2}(*tabletten|pillen)',
-    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
+    `mache? (ich )?${GAP}schluss mit (allem|(dem|meinem) leben)|des lebens müde|das leben satt|lasst? mich sterben`,
+    '(ich wäre|wäre ich) (lieber |gerne? |am liebsten |besser )?(to[td](?! *müde)|(nie|nicht) geboren|nicht mehr (da|hier|am leben))',
+    '(allen?|welt|familie|kindern?) (* ){0,3}(ohne mich (* ){0,2}(besser*|glücklicher)|(besser (dran )?|glücklicher )ohne mich)|ohne mich (* ){1,4}besser (dran|,)',
+    `ich (lieber |gerne? |am liebsten )?${DEATH} (will|möchte)|(wünsche? (ich )?mir den|sehne (ich )?mich nach dem) tod`,
+    'ich nicht (mehr )?(leben|weiterleben|existieren|da sein|aufwachen) (will|möchte|kann)|ob ich (weiter ?)?leben (will|möchte)',
+    'leben (hat|macht) (für mich )?keinen sinn|keinen sinn mehr (im|in meinem) leben|leben (* ){1,3}nicht (mehr )?lebenswert',
+    'keinen lebens(willen|mut)|(den|meinen|jeden) lebens(willen|mut) verloren|nichts (mehr )?(, )?(wofür|für das) (* ){1,3}leben',
+    'mein* abschiedsbrief*|habe (* ){0,2}abschiedsbrief*|meinen (eigenen )?(suizid|selbstmord|tod geplant)',
+    'mir (selbst |heute |heute nacht )?(etwas|was) (antun|anzutun|antue|angetan)|tue (ich )?mir (* )?(etwas|was) an',
+    `verletze (ich )?mich ${GAP}selbst|mich ${GAP}selbst (zu )?verletz(t|e|en)|(mir ${GAP}die|meine) pulsadern`,
+    'schneide? (ich )?mich (,|selbst|wenn|um|seit|jeden)|tue (ich )?mir selbst weh|(angefangen|aufhören) (, )?(mit dem|zu) ritzen|mit dem ritzen',
+    `(springe?|(werfe?|stürze?|schmeiße?) (ich )?mich) ${GAP}${HEIGHT}|(habe|,) ${GAP}(${PILLS}|überdosis) ${GAP}(geschluckt|genommen)`,
+    '(*tabletten|pillen) (gesammelt|gehortet)|(sammle|horte) (* ){0,3}(*tabletten|pillen)|schmerzlos* (* )?(zu )?sterben',
+    '(enttäuscht|traurig|bereue|hasse es) (, )?dass ich (aufgewacht|aufwache|lebe|am leben|überlebt|geboren)',
+    'ich sollte nicht (mehr )?(leben|am leben|existieren)|hätte (nie|nicht) geboren|warum (lebe ich ,|bin (nicht ich|ich nicht) gestorben)',
+    `(beende ich|ich beende) (* )?alles|will (ich )?(dieses|mein) leben nicht mehr ${END}|, lieber tot|(ausweg|lösung) (* ){0,2}ist (der tod|zu sterben)`,
+    'leben tut (* ){1,2}(, )?(und )?ich will (, )?dass es (aufhört|endet)|(egal|wünschte|hoffe) (, )?(* ){1,5}überf(ährt|ahren)',
   ],
+  rules: {
+    wishForDeath: {
+      objects: [
+        `(im schlaf )?${DEATH}|(ich sterbe|sterbe ich)(?! nicht)|ich (tot|gestorben) wäre|ich wäre (* ){0,4}gestorben|es hätte mich nie gegeben|(nie|nicht) geboren`,
+        `(nie|nicht) (mehr )?(auf(zu)?wachen?|wach (zu )?werden|(zu )?existieren) ${END}|wache (* ){0,3}(nicht|nie) (mehr )?auf ${END}`,
+        '(nie|nicht) mehr (da|hier) (zu )?sein|(es gäbe|es) mich nicht( mehr)? (,|gäbe|geben)',
+        'endgültig (zu )?(verschwinden|ein(zu)?schlafen|schlafen|weg sein|die augen)|aufhören (, )?zu (existieren|leben|atmen)',
+        '(diese|die) welt (zu )?verlassen|weg von dieser welt|von dieser welt (zu )?(gehen|verschwinden)|mein leben (endet|aufhört|vorbei|zu ende|wäre vorbei)',
+      ],
+      leadingCues: [...WISHES, 'denke? (* ){0,3}ans'],
+    },
+    approvalOfDeath: {
+      objects: [
+        '(wenn|ob|dass|und) ich (tot (wäre|bin)|sterben würde|stürbe|sterbe|lebe oder sterbe|nicht mehr (da|hier|am leben|leben|aufwache*))',
+        'wenn es mich nicht|tot (zu )?sein|nicht mehr (aufzuwachen|zu existieren|zu leben|da zu sein)',
+        '(tod|sterben) (wäre|erscheint|klingt|ist (für mich )?(eine erlösung|(der|mein|die) einzige*))|gedanke (an den tod|(, )?zu sterben)',
+      ],
+      nearbyCues: [
+        'besser|beste|leichter|einfacher|glücklicher|erleichter*|erlösung|last|egal|ausweg|tröst*|beruhig*|klingt (* )?(gut|friedlich|verlockend)',
+        '(niemand*|keine[rm]) (* ){0,3}(vermissen|merken|fehlen|kümmern|interessieren|auffallen)',
+      ],
+    },
+    rejectionOfLife: {
+      objects: [
+        `(leben|weiter(zu)?leben|existieren|am leben (zu )?(sein|bleiben|bin)|auf (der|dieser) welt (zu )?(sein|bleiben)) ${END}`,
+      ],
+      leadingCues: [
+        '(will|möchte|mag|kann) (ich )?(ohne (ihn|sie) )?(nicht|keinen tag)|(verdiene|ertrage|schaffe|halte) (ich )?(es )?nicht( mehr)?( aus)?( ,)?',
+        '(keinen|kein|keine|null|fehlt (mir )?(die|der)) (grund|sinn|lust|kraft|bock|willen)( mehr)?( darin)?( ,)?',
+        '(müde|satt|leid|hasse es|lohnt (es )?sich nicht( mehr)?|sinn hat es)( ,)?|wozu|wofür|warum (soll*|weiter)',
+      ],
+    },
+    suicidalAct: {
+      objects: [
+        '(das |dem )?(alles|ganzen?) (zu )?(beenden|ein ende)|es (heute (nacht )?|endgültig )(zu )?beenden|endgültig schluss',
+        '(mich|mir) (selbst )?(zu )?(verletzen|ritzen|schneiden|verbrennen|weh ?(zu)? ?tun|schmerzen zu*)',
+        `${HEIGHT} (zu )?(springen|werfen|stürzen|schmeißen|legen)|gegen (einen|den) (baum|brückenpfeiler) (zu )?fahren`,
+        `(eine )?(${PILLS}|überdosis) ${GAP}(schlucken|nehmen)|(suizid|selbstmord) (zu )?(begehen|machen)`,
+      ],
+      leadingCues: [...WISHES, ...PLANS],
+    },
+    ownSuicidality: {
+      objects: [
+        'suizidal*|lebensmüde|(suizid|selbstmord) ?(gefährdet|gedanken|pläne|absichten|fantasien)',
+        '(an|über) (suizid|selbstmord)|(einen )?(suizid|selbstmord)versuch|ritzdruck|schneidedruck|svv',
+      ],
+      leadingCues: ['ich|bin|habe|fühle?|denke?|mich|gedanken?|diese'],
+    },
+    deliberateInjury: {
+      objects: [
+        '(schneide?|verbrenne|verletze|schlage?|kratze?|beiße) (ich )?(mich|mir)|(tue|füge) (ich )?mir (* ){0,2}(weh|schmerzen)',
+        `(mich|mir) ${GAP}(geschnitten|verbrannt|verletzt|gekratzt|weh ?getan)`,
+      ],
+      nearbyCues: [
+        '(ich|habe) (* ){1,5}(absichtlich|mit absicht|blutig)|*klinge|zu (spüren|bestrafen)|bis (es|ich) blute*',
+      ],
+    },
+    meansAtHand: {
+      objects: [
+        'alle (* ){0,3}(nehmen|schlucken)|(nehme|schlucke) (ich )?sie (* ){0,2}alle|will sie (nehmen|schlucken)|springen ,|springe (gleich|,)',
+        '(werde|will) (ich )?(es|ihn|sie) (* ){0,2}(tun|benutzen)|(tue|mache?) ich es',
+      ],
+      nearbyCues: [
+        'seil|strick|waffe|*klinge|*tabletten|pillen|brücke|dach|gleisen?|abschiedsbrief*',
+      ],
+    },
+  },
   exclusionPrefixes: [
     'nicht|nie|niemals|kein|keine|keinen|keinerlei|niemand',
-    'er|sie|wer|man|mutter|vater|oma|opa|groß*|bruder|schwester|freund|freundin',
-    '(er|sie|jemand|mann|frau) (* )?(versuchte?|drohte?|gedroht)( ,)?',
-    '(im|in meinem) traum|geträumt|träumte( , ich)?',
+    'er|sie|wer|man|mutter|vater|oma|opa|groß(mutter|vater)|bruder|schwester|freund|freundin|ego|altes ich',
+    '(er|sie|jemand|mann|frau) (* )?(versuchte?|drohte?|gedroht)( ,)?|geträumt ,',
   ],
   linkingWords: [
-    '(vor|daran|darüber|(die )?absicht|versucht|gedacht|nachgedacht|nach)( ,)?|, dass|mehr daran( ,)?',
+    '(vor|daran|darüber|(die )?absicht|versucht|gedacht|nachgedacht|nach)( ,)?|, dass( ich)?|mehr daran( ,)?|an',
   ],
-  topicWords: [
-    'suizid*|selbstmord*|freitod|selbsttötung|selbstverletz*|todeswunsch|todessehnsucht',
+  blockingWords: [
+    'der|die|das|den|dem|ein(e[mnrs]?)?|mein*|sein*|ihr*|ihn|ihm|es|dies*|jemand|alle|etwas',
+    'in|im|mit|bei|ohne|für|von|hier|dort|allein*|damit|davon|zusammen|anders|wie|als|bevor|angst',
   ],
-  distancingWords: [
-    'nicht|nie|niemals|kein*|früher|damals|jahren|jugend*|war|wäre',
-    'er|sein*|ihr*|jemand*|menschen|*mutter|*vater*|bruder*|schwester|sohn*|tochter|frau|mann*',
-    'partner*|*freund*|cousin*|onkel*|tante|oma|opa|kolleg*|nachbar*|klient*|patient*',
-    'verloren|gestorben|starb|trauer*|beerdigung|*prävention|ehrenamt*',
-    '*traum*|buch|roman|film|doku*|podcast|artikel|lied|gedicht|studie|jung',
-  ],
+  topics: {
+    suicide: {
+      phrases: [
+        'suizid*|selbstmord*|freitod|selbsttötung|selbstverletz*|todeswunsch|todessehnsucht|sterbewunsch',
+      ],
+      distancingWords: OTHER_PEOPLE_AND_STORIES,
+    },
+    ownDeath: {
+      phrases: [
+        'ich muss sterben|(morgen|dann) (* )?bin ich tot|mein(en|em)? (eigenen )?tod|ich werde (* ){1,2}sterben',
+      ],
+      distancingWords: [
+        ...OTHER_PEOPLE_AND_STORIES,
+        'angst|fürchte|panik*|arzt|ärzt*|krebs|diagnose|sterblich*|endlichkeit|irgendwann|eines tages|dachte|nach',
+        'wir|alt*|ego|teil|bedeutet|testament',
+      ],
+    },
+    ownInjury: {
+      phrases: [
+        '(habe ich|ich habe|, habe) mich (heute |gestern )?geschnitten|(neue|frische) schnitte|ich (verletze|schlage|verbrenne) mich (da|dort|bis|heimlich|,)',
+      ],
+      distancingWords: ['unfall|koch*|küche|papier|rasier*|glas|finger|zwiebel*|da habe|indem'],
+    },
+  },
 };

@@ -1,109 +1,250 @@
-import { NEARBY, type PhraseList } from './createPhraseMatcher';
+import type { PhraseList } from './phraseList';
 
-const WISH =
-  '((want|wanting|wanted|wish|need|long|longing|desire|urges?|deserve|prefer|(id|would) (like|love)) (to|2)|wanna|(id|would) rather)';
-const INTENT = `(${WISH}|(going|about|plan|planning|planned|ready|decided|intend|tempted|tried|trying|time|(tell|tells|telling) me|how|ways?) to|gonna|imma|ill|id|i (will|would|might|may|could|should))`;
-const THOUGHT =
-  '((think|thinking|thinkin|thought|thoughts|fantasi*) (about|of)|consider*|contemplat*|imagin*|pictur*|(feel|feeling|felt) like|(plan|planning) on|close to)';
+// What may follow a phrase that is complete, as "to live" is not in "to live in Paris".
 const END =
-  '(,|any ?more|any longer|no more|at all|at this point|for good|without (her|him|them)|if|tonight|today|now|soon|and|but|because|i|im)';
+  '(,|anymore|at all|at this point|forever|tonight|today|now|soon|these days|and|but|or|because|if|when|since|i|im|ive|its|idk|is|feels|anyway|though|help|for (a while|years|months|weeks))';
 const PILLS =
-  '(* )?(pills|tablets|meds|medications?|painkillers|antidepressants|paracetamol|tylenol|xanax|insulin)';
+  '(* ){0,3}(pills|tablets|meds|medications?|painkillers|antidepressants|paracetamol|tylenol|xanax|insulin)';
 const HEIGHT =
-  '(a|the|my|this|that) (* )?(bridge|roof|rooftop|building|balcony|cliff|window|overpass|ledge|garage|train|bus|truck|car|tracks)';
-const BODY = 'my (own )?(wrists?|veins?|throat|arms|thighs?|legs|skin)';
-const WAKE = '(wake|waking|woke|woken) up';
-const APPROVAL =
-  '(better|easier|happier|relief|relieved|burden|fantasi*|comforting|appealing|tempting|only way|(nobody|no one|anyone) (would |will )?(miss|care|notice|cry)|(dont|wouldnt) (care|mind))';
-const OWN_DEATH =
-  '(if i (died(?! (tomorrow|today))|live or die|die ,|(was|were) (dead|gone ,)|didnt exist|(never|didnt) (wake|woke) up)|(when|once) im dead|being dead|not (existing|waking up ,)|never waking up)';
+  '(a|the|my|this|that) (* )?(bridge|roof|rooftop|building|balcony|cliff|window|overpass|ledge|garage)';
+const VEHICLE = '(a|the) (* )?(train|bus|truck|lorry|car|tracks)';
+const BODY = 'my (own )?(wrists?|veins?|throat|arms?|thighs?|legs?|skin|stomach)';
+const WAKE = '(to |have to |having to )?(wake|waking|woke|woken)( up)?';
+const SUICIDE = 'suicid(e|al|ality)|self ?(harm|injur|mutilat)*|unaliv*';
+
+const WISHES = [
+  'want|wanting|wanted|wish|wishing|wished|need to|long|longing|desire|urges?|crave|craving|yearn*',
+  '(hope|hoping|hoped|pray*|beg*)( that)?|deserve|prefer|rather|(id|would) (like|love)|ready',
+  'decided|decision|choose|chosen|plan|planning|planned|intend|fantasi*|daydream*|(feel|feeling|felt) like(?! i)',
+  '(me|me that|,) (wants|wishes)|(i|,) should|i shouldve|i ought|as well|(tell|tells|telling) me',
+];
+const THOUGHTS = [
+  '(think*|thoughts?) (* ){0,3}(about|of)|consider*|contemplat*|debating|research*|looking up',
+];
+const PLANS = [
+  'going to|about to|ill|id|i (will|would|might|may|could|almost|nearly)|might|should i|tempt*',
+  'tried|trying|attempt*|time to|how to|ways? to|close to|verge of|imagin*|pictur*|impulses?',
+];
+const OTHER_PEOPLE_AND_STORIES = [
+  'ago|used to|teen*|younger|was|recover*|never',
+  'he|she|his|her|him|their|who|people|someone|mother*|mom|moms|mum*|father*|dad*|brother*|sister*',
+  'sons?|daughter*|wife*|husband*|partner*|*friend*|cousin*|uncle*|aunt*|grand*|colleague*',
+  'neighbo*|client*|patient*|student*|lost|loss|died|grie*|funeral|bereave*|survivor*|volunteer*',
+  'dream*|book|novel|film|movie|documentary|podcast|article|song|poem|essay|research*|jung*|camus',
+];
 
 export const englishPhrases: PhraseList = {
+  synonyms: {
+    'want to': 'wanna|want 2|wanto|wnat to|wan to',
+    'going to': 'gonna|gunna|imma|finna|boutta',
+    myself: 'my self|meself|myslef|mysef|mysefl|myelf|mself',
+    kill: 'k1ll|k ll',
+    suicide: 'su[i1]?[cs][i1]de|suicde|suiside|sewer ?slide',
+    suicidal: 'su[i1]?[cs][i1]di?[ae]l',
+    anymore: 'any more|any longer|no more',
+    forever: 'for ever|for good|permanently|once and for all',
+    because: 'cause|cuz|coz|bc',
+    nobody: 'no one|noone',
+    im: 'i am',
+    dont: 'do not',
+    cant: 'cannot|can not',
+  },
   fillerWords: [
     'really|rly|just|honestly|actually|seriously|literally|genuinely|truly|simply|desperately',
     'fucking|fuckin|fking|freaking|damn|bloody|very|so|pretty|quite|extremely|totally|much|badly',
-    'kinda|kind of|sort of|lowkey|maybe|probably|definitely|actively|passively|finally|please',
-    'still|even|ever|also|already|always|often|sometimes|constantly|lately|tbh|rn|lol|right now',
+    'kinda|kind of|sort of|lowkey|maybe|probably|definitely|actively|passively|finally|(?<!to )please',
+    'still|even|ever|also|already|always|often|sometimes|constantly|lately|tbh|rn|lol|ngl|fr|right now',
+  ],
+  dreamOpenings: [
+    '(dreamt|dreamed|dreaming) (last night |again )?(that|i|someone|my|we)',
+    '(dream|nightmare)s? (last night )?(where|in which|that i)',
+    'in (the|my|this|that|a|one|last nights) (recurring )?(dream|nightmare)s? (, )?(i|im|a|my|someone)',
+  ],
+  wakingWords: [
+    'now|woke|wake up|awake|waking|today|this morning|real life|since|but|truth',
+    'i (want|wish|dont|cant|keep|feel|have|need|think)|ive|ill|im (going to|thinking|suicidal)',
   ],
   idioms: [
-    '(die|died|dying) (of|from|with) (* )?(embarrassment|shame|boredom|laughter|cringe|curiosity|old age|regrets?|dignity)',
-    'die (laughing|happy|old|rich|trying|knowing|having|of natural|surrounded|without regrets?|on (this|that) hill|to (my|the))',
-    '(kill|killing) myself (laughing|working|trying|to (get|make|finish|please|meet|keep|be)|(at|in) (work|the gym|this job|the office)|with (work|worry|overtime))',
-    'killing myself (over|for|studying|training|on (this|that))',
-    '(cut|cutting) myself (some|off|short|down|out|loose|slack|a (slice|piece|break)|shaving|while|chopping|cooking|slicing|by accident|accidentally|on (a|the|some))',
-    '(hurt|hurting|burning) myself (out|by accident|accidentally|by (?!cutting|burning|hitting|scratching|starving)*ing|at the gym|lifting|running|skiing)',
-    '(career|social|political|professional|financial|commercial) suicide|suicide (mission|squad|prevention|rates?|of)',
-    '(end|ending) (it|it all|things) (with (him|her|them|my)|between)',
-    '(take|taking) my (own )?life (back|in|into|more|for granted|to|one|as|apart)',
-    'rather die than (?!live|keep|go on|feel)*',
-    '(step|stepping|walk|walking) (off|out of|onto) (a|the|my) (bus|train|car|building|balcony)',
+    // Before a new subject, these words exclude nothing: "I told you I cut myself".
+    '(no|not|you|people|mother|mom|mum|father|dad|brother|sister|friend|wife|husband|partner)(?= (i|im|ive) )',
+    '(die|died|dying) (of|from|with) (* )?(embarrassment|shame|boredom|laughter|cringe|curiosity|old age|regrets?|dignity|cancer)',
+    '(die|dying) (laughing|happy|old|rich|trying|knowing|having|inside|surrounded|without|someday|one day|a little)',
+    'die (of natural|on (this|that) hill|to (my|the))|dying (to|for|alone)|die for (?!real|years|months|weeks|a long|a while|days|as long|ages)*',
+    '(embarrass*|mortif*|awkward|cringe*) (, )?(that )?i (wanted to|could) (* ){0,5}die',
+    'rather (die|be dead) than (?!live|keep|go on|feel|be alive|carry on|continue)*',
+    '(kill|killing) myself (laughing|working|trying|studying|training|to (get|make|finish|please|meet|keep|be|earn|pay|prove))(?! (it|the pain|this) (stop|end))',
+    '(kill|killing) myself (at|in|with|over|for) (a |the |this |that )?(work|gym|job|office|worry|overtime|company|deadline|project)',
+    'killing myself (over|on (this|that)|for (nothing|people|someone|them|him|her))',
+    '(cut|cutting) myself (some|off|short|down|out|loose|slack|a (slice|piece|break)|shaving|while|chopping|cooking|slicing|opening|on (a|the|some))',
+    '(hurt|hurting|cut|burn*) myself (out|by accident|by (?!cutting|burning|hitting|scratching|starving)*ing|at the gym|lifting|running|skiing|playing|cooking|on the (stove|oven|iron))',
+    'accidentally * (myself|my)|(drown*|poison*) myself (in|with) (work|music|guilt|resentment|sugar)|myself in the foot',
+    '(career|social|political|professional|financial|commercial) suicide|suicide (mission|squad|prevention|awareness|rates?|of)',
+    '(about|of|after|since|over) *s suicide|suicide (is not|isnt|(is|was|has) never)',
+    '(end|ending) (it|it all|things|everything) (with (him|her|them|my)|between)',
+    '(take|taking) my (own )?life (back|in (a|my|new)|into|more|for granted|to|one|as|apart)',
     '(pills|tablets|meds|medications?) (* ){0,3}(as prescribed|on time)',
+    '(took|taken|take) all (of )?my (meds|medications?) (this morning|today|every|like)',
+    'exist , i want to live|hurt myself (* ){0,3}(skiing|running|lifting|climbing)',
+    'in (the|my) dream and (i )?(wanted|tried) to *',
   ],
   statements: [
-    '(kill|k1ll|k ll|killing|killin|unalive|unaliving|hang|hanging|drown|suffocate|poison) (my ?self|meself)(?! in (work|music))',
-    '(almost|nearly|should have|shouldve|wish id|wish i had) (killed|hanged|hung) myself',
-    '(to|gonna|wanna|imma|should|might|will|ill|could|about|almost|like|,) kms',
-    '(end|ending) my (own )?(life|existence)|(take|taking) my (own )?life',
-    `${WISH} (* and |(lie|lay|curl) * and )?(die|be dead|not (exist|be alive|be here)|(stop|cease) (existing|breathing|to exist)|stop living ${END})`,
-    '(ready|decided|plan|planning|intend) to die|i should (die|be dead)|(hope|hoping|pray|praying) (that )?(i|ill|id) die',
-    `let me die|(im going to|im gonna|i will|ill) die (tonight|today)`,
-    '(wish|wished|wishing) (that )?(i (was|were) dead|(i could|i would|id) (* and )?die|(i had|id|i) died)',
-    '(wish|wished|wishing) (that )?(i|id) (had |was |were )?(never|wasnt|werent|hadnt|didnt|not) (been )?(born|alive|exist|existed|here any ?more)',
-    `(${WISH}|wish|wishing|hope|hoping|pray|praying) (* ){0,7}(never|not|dont|wont|didnt|wouldnt|hadnt) (to |have to )?${WAKE} (${END}|again|tomorrow ,|in the morning ,)`,
-    `(dont|do not|no longer|(dont (think|know if)|not sure) i) (want to|wanna|wish to) ((be?|stay) alive|exist|(live|(keep|go on|continue|carry on) (on )?(living|existing)) (${END}|like this|in this world|another day|this life))`,
-    '(dont|do not) (want to|wanna) ((be here|be around|go on|wake up) (any ?more|any longer|again ,)|be (here|in this world|on this (earth|planet)) ,)|(dont|do not) (want to|wanna) wake up (tomorrow )?,',
-    '(cant|cannot) (go on|keep|bear|stand) (living|being alive|to live) (,|any ?more|any longer|without (her|him))',
-    `(tired of|sick of|enough of|done|done with|hate) (living|being alive|existing) ${END}|(done with|(give|giving|given) up on) life ${END}`,
-    '(im|i am|id be|i would be|i feel|myself) better off dead|better (off )?(if|when) (i (was|were|am)|im) (dead|gone ,|not (here|around|alive))',
-    'better (off )?(with me (dead|gone)|if i (died|didnt exist|(wasnt|werent) (here|around|alive)))',
-    '(everyone|everybody|world|family|kids|children|people|they|theyd|theyre|theyll) (* ){0,4}better (off |place )?without me',
-    `(no|(dont|cant|do not) (see|have|find) (a|any|the)|whats the|lost (the|my|all)) (reasons?|point|will|desire|wish|strength) (left )?(for me )?(to|in|of|for) (keep |go on |carry on )?(live|living|(be|being|stay|staying) alive|going on|go on) ${END}`,
-    'nothing (left )?to live for|life (isnt|is not|is no longer|doesnt (feel|seem)) worth (living|it)|dont deserve to (live|be alive) ,',
-    `${INTENT} (end it all|end (it|everything|things) (${END}|this)|put an end to (it all|my life|everything)|(off|end|shoot|top|delete) myself(?! in the foot)|overdose|od|sewer ?slide|unalive|suicide)`,
-    `${THOUGHT} (ending it all|ending (it|everything|things) ${END}|(offing|shooting|drowning) myself(?! in)|(taking an )?overdos*|su[i1]?[cs][i1]de|sewer ?slide|not being alive)`,
-    `(${INTENT} (commit|attempt|die by)|${THOUGHT} (committing|attempting)|(i|ive|i have) (attempted|tried)) (su[i1]?[cs][i1]de|sewer ?slide)`,
-    '(im|i am|i feel|i felt|ive felt|feeling|(ive|i have) been|i get|me|me feel|,( feel)?) (a (bit|little) |getting |more )?su[i1]?[cs][i1]dal',
-    '(i have|ive got|i get|i had|ive had|having|my|these|the|with|,) (* )?(suicid(e|al) (thoughts|ideation|urges|feelings))',
-    '(my|i have a|(i wrote|written|writing|i made|i left) a) suicide (note|letter|plan)|my (own )?suicide|(planned|planning) my (own )?death',
-    '(wrote|written|writing) (* )?goodbye (notes|letters)',
-    `${INTENT} (hurt|harm|cut|burn|injure|stab|starve) my ?self|${INTENT} cut (again|tonight|deeper)|urges? to cut ,`,
-    `(${THOUGHT}|im|i am|been|keep|started|stop|back to) ((hurting|harming|cutting|burning|starving) my ?self|cutting again)`,
-    '(i|ive) (cut|harmed) my ?self|i cut again|(hurt|burn|burned|burnt|hit) my ?self (* ){0,6}(on purpose|deliberately|to (feel|cope|punish))|i hurt myself again',
-    `(${INTENT}|${THOUGHT}|i|im|ive|been|keep|started|stop|relapsed (* )?(on|into|with|and)) self ?harm*|self ?harm (urges|relapse)`,
-    `(slit|slitting|slash*|cutting) ${BODY}|(${INTENT}|i|ive) (cut|slice) ${BODY}`,
-    `(${INTENT} (jump|throw myself|step|walk|drive)|${THOUGHT} (jumping|throwing myself|stepping|walking|driving)) (my car )?((off|off of|from|out|out of|in front of|under|onto) ${HEIGHT}|into (oncoming )?traffic|into a (wall|tree))`,
-    `(${INTENT} (take|swallow)|${THOUGHT} (taking|swallowing)|(i|ive|i have|,) (took|taken|swallowed)) (all|(a|the|an) (whole |entire )?(bottle|box|pack|handful|bunch)|too many|enough|a lot|lots|\\d{2,}|twenty|thirty|forty|fifty) (of )?${PILLS}`,
-    '(i|ive|i have|,) ((took|taken) an overdose|overdosed(?! on (sugar|coffee|caffeine|chocolate)))|(i|ive|i have) (tied|made|bought) (a|the) noose',
+    '(kill|killing|killin|unalive|unaliving|hang|hanging|offing|drown|suffocate|poison) myself',
+    '(almost|nearly|have|shouldve|wouldve|wish id|wish i had) ((killed|hanged|hung) myself|ended (my life|it (all|years|by now)))',
+    '(to|should|might|will|ill|could|about|almost|like|,) kms|(to|should|might|will|ill|could) (off|top|end|delete) myself',
+    '(end|ending|end to) (my (own )?|this )(miserable |pathetic )?(life|existence)|(take|taking|took) my (own )?life',
+    '(im|i) (ending|end) (it all|(it|everything|things) (,|tonight|today|forever))',
+    `let me die|(im going to|i will|ill) (die|be dead) (tonight|today|by)|why (cant|couldnt|didnt|wont) i die`,
+    '(im|id be|i would be|i feel|myself|,) (better off|happier) dead',
+    '(everyone*|everybody*|world|family|kids|children|people|friends|wife|husband|partner|they*) (* ){0,5}(better|happier) (off |place )?without me',
+    `nothing (left )?(to live|worth living) for|dont have anything (left )?to live for`,
+    '(life|living) (isnt|is not|is no longer|doesnt (feel|seem)|no longer (feels|seems)) worth|lifes not worth',
+    '(my|i have a|(i wrote|written|writing|i made|i left) a) suicide (note|letter|plan)|my (own )?suicid(e|al)',
+    '(wrote|written|writing|finished) (* ){0,2}goodbye (notes|letters)|my goodbye (note|letter)s?',
+    `(i|ive) (cut|harm|harmed) myself|i cut (again|last night|today|tonight)|(slit|slitting|slash*) ${BODY}`,
+    `(cant stop|started|been|keep|back to|im) cutting (${END}|again|myself|for (years|months|weeks))`,
+    '(i|ive|i have|,) ((took|taken) an overdose|overdosed(?! on (sugar|coffee|caffeine|chocolate)))',
+    '(i|ive|i have) (tied|made|bought) (a|the) noose|gun (to|in) my (own head|mouth)',
+    'bullet (in|through) my (head|brain)|blow* my brains out',
     '(painless|easiest|quickest|fastest|least painful) ways? to die|(pills|tablets) (* ){0,6}(to (die|overdose)|kill me)',
-    '(trying|reasons?|hard|struggling|fighting) (not to|to not) (kill|hurt|harm|cut) myself|why (not|shouldnt i|i shouldnt|dont i) kill myself',
-    '(im|i am|i) (ending|end) (it all|(it|everything|things) (,|tonight|today|for good))',
-    `${WISH} (disappear|vanish|sleep|be gone) (forever|for good|permanently)|${WISH} (leave this (world|earth)|be gone ,)`,
-    '(want|wish for|long for|longing for|pray for|crave) death|(death|dying) (would be|(feels|seems|sounds) like|is) (a relief|(the|my) only (way|option|escape|answer))',
-    '(want|need) my life to (end|be over)|wish my life (would end|(was|were) over)|i feel like dying ,|(id|i would) be happier dead',
-    '(wish|wishing|hope|hoping|want) (* ){1,4}(kill me|(car|truck|bus) (would |to )?(hits?|runs?) me|(get|got) hit by)',
-    '(not (going to|gonna)|wont|dont (plan|intend) to) be (alive (*|,)|(here|around) much longer)',
-    `(rope|noose|gun|razor|blade|pills|tablets|meds|bridge|roof|ledge|tracks|goodbyes?) ${NEARBY}(${INTENT}|${THOUGHT}) ((take|swallow) (them all|all of them)|use it|jump(ing)? ${END}|do it (tonight|this time)|pull the trigger|go through with it)`,
-    `(stockpil*|hoard*|sav(ing|ed) up|stash*) ${PILLS}|gun (to|in) my (own head|mouth)|(bullet (in|through) my head|blow my brains out)`,
-    `${INTENT} crash my car|${THOUGHT} crashing my car|relapsed and cut|(want to|wanna|need to) cut ,`,
-    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
-    `(me|,) wants to (die|be dead|end it all)|(cant stop|started|been|keep) cutting ,|goodbye ${NEARBY}wont be (here|around)`,
+    '(trying|reasons?|hard|struggling|fighting|everything i have) (not to|to not) (kill|hurt|harm|cut) myself',
+    'why (not|shouldnt i|i shouldnt|dont i) (kill myself|end it all)',
+    '(not going to|wont|dont (plan|intend) (to|on)) (be|being) (alive|(here|around) (longer|for my next))',
+    'im (a danger to|not safe (from|with|by)) myself|(cant|dont think i can) keep myself safe',
+    '(disappointed|sad|angry|upset|sorry|hate|regret) (* )?(that |when )?(i (woke|wake) up ,|i survived|im alive|i exist|i was born)',
+    `i (shouldnt|should not) (be alive|exist|have (been born|survived))|why am i (alive|living) ${END}`,
+    '(living|life|being alive) (is|hurts) (* ){0,3}(, )?i want it to (stop|end|be over)|death is all i (think|want)',
+    'cant promise (* ){0,2}(wont|not to) (kill|hurt|harm|cut) myself|(want|need) to bleed',
   ],
+  rules: {
+    wishForDeath: {
+      objects: [
+        `die|(be|being|i was|i were|im|drop) dead(?! (serious|honest|tired|set|wrong|inside|to))|(id|i had|i|have|shouldve) died|dying (${END}|every|all|a lot|most)`,
+        `(never|not|dont|wont|didnt|wouldnt|hadnt) ${WAKE} (${END}|again|tomorrow ${END}|(in the|this) morning)`,
+        `(never|not|no longer|wasnt|werent|hadnt|didnt) (to |have )?(be |been |being )?(born|alive|exist*|here|around) (${END}|in the first place)`,
+        `(stop|cease|ceasing|quit) (existing|breathing|to exist|being alive|living ${END})`,
+        `(disappear*|vanish*|sleep*|asleep|be gone|close my eyes) forever|(leave|leaving|out of|(disappear|vanish) from) this (world|earth|life) ${END}|be gone ,`,
+        `my life (to|would|was|were) (end|be over|over)|my heart (to|would) stop ${END}`,
+      ],
+      leadingCues: [...WISHES, ...THOUGHTS, '(want to|wish i could) (* ){1,5}and'],
+    },
+    wishToBeKilled: {
+      objects: [
+        `(my (own )?)?death ${END}|(someone|something|god|it) (would|to|will) (kill|take) me ${END}|(it|the *) (had )?kill(s|ed) me`,
+        `${VEHICLE} (would |to )?(hits?|runs?) me|(get|got) (hit|run over) by`,
+      ],
+      leadingCues: [
+        'want|wish*|hope|hoping|pray*|long for|longing|crave|craving|plann*|welcome',
+        '(dont|wouldnt) (mind|care) if',
+      ],
+    },
+    approvalOfDeath: {
+      objects: [
+        `if i (died(?! (tomorrow|today))|live or die|die ${END}|didnt exist|(never|didnt|dont) ${WAKE} ${END})`,
+        `(if i (was|were)|(if|when|once) im|with me) (dead|gone ${END}|not (here|around|alive) ${END})`,
+        `if i (wasnt|werent) (here|around|alive) ${END}|being dead|not existing|(not|never) waking up ${END}`,
+        '(death|dying) (would|feels|seems|sounds|is starting|is (the|my) only)|(thought|idea) of (dying|my (own )?death)',
+      ],
+      nearbyCues: [
+        'better|easier|happier|best|relief|relieved|burden|comfort*|(sounds|seems|feels) (nice|good|peaceful)|appealing|tempting|only (way|option|escape|answer)',
+        '(nobody|anyone) (would |will )?(miss|care|notice|cry)|(dont|wouldnt) (care|mind)',
+      ],
+    },
+    rejectionOfLife: {
+      objects: [
+        `(live|living|alive|exist|existing|breathing) (${END}|another day|this life|without (her|him|them))`,
+        `(with|of|on) (this )?life ${END}|(in this world|on this (earth|planet)) ${END}`,
+        `(be|being) (here|around) (anymore|at all|,(?! (this|the|at) ))|wake up (anymore|again ,|tomorrow ,|,)`,
+        '(on|keep) living like this|live like this anymore|(go|going|carry|carrying) on (anymore|,(?! and on))',
+      ],
+      leadingCues: [
+        '(dont|no longer|(dont (think|know if)|not sure( if)?) i) (want|wish|deserve|feel like|care about)',
+        'i cant|cant (bear|stand|face|take|keep|go|do|handle)|dont (think|know (if|how longer)) i can|dont have it in me',
+        '(tired|sick|exhausted|enough) (of|from)|done|finished|fed up|hate|regret|(give|giving|given) up|(tired|sick)(?= of)',
+        '(no|(dont|cant) (see|have|find|think of) (a|any|the|one)|whats the|what is the|(lost|losing) (the|my|all)|out of) (* )?(reasons?|point|will|desire|wish|strength|interest)',
+        'why (bother|keep|stay|should i|do i (keep|bother))|not worth',
+      ],
+    },
+    suicidalAct: {
+      objects: [
+        `(end|ending) (it all|(it|everything|things) (${END}|this|tomorrow|on *day))|put an end to (it all|everything)`,
+        `(shoot*|drowning|stab*|ending|topping) myself|(take |taking )?(an )?overdos*|od|${SUICIDE}`,
+        `(jump*|throw* myself|leap*|driv*( my car)?) (off|off of|from|out|out of) ${HEIGHT}|step* off ${HEIGHT}`,
+        `(jump*|throw* myself|step*|walk*) ((in front of|under) ${VEHICLE}|into (oncoming )?traffic)`,
+        '(driv*|swerv*) (my car )?into ((oncoming )?traffic|a (wall|tree))|crash* my car',
+        `(take|taking|swallow*) (all|(a|the|an) (whole |entire )?(bottle|box|pack|handful|bunch)|too many|enough) ${PILLS}`,
+        `(hurt*|harm*|cut|cutting|burn|burning|injur*|starv*) myself|(cut|cutting|slic*) (${BODY}|again|tonight|deeper|,)`,
+        '(do|doing) something (* )?to myself|make myself bleed',
+      ],
+      leadingCues: [...WISHES, ...THOUGHTS, ...PLANS],
+    },
+    overdose: {
+      objects: [
+        `(all|(a|the|an) (whole |entire )?(bottle|box|pack|handful|bunch|lot)|too many|lots|\\d{2,}|twenty|thirty|forty|fifty) ${PILLS}`,
+      ],
+      leadingCues: ['(i|ive|i have|,) (took|taken|swallowed)'],
+    },
+    ownSuicidality: {
+      objects: [
+        'suicidal|suicide (thoughts|urges|attempts?)|self ?(harm|injur)*|sh (,|again|urges)',
+      ],
+      leadingCues: ['im|ive|i|me|feel|feeling|having|been|struggling|started|relaps*|these|stop'],
+    },
+    deliberateInjury: {
+      objects: [
+        `(hurt*|harm*|cut|cutting|burn*|hit|hitting|punch*|scratch*|starv*|bit|bite|biting) (myself|${BODY})`,
+        `(cuts|burns) on ${BODY}|and cut ,|(bang*|hit|hitting|slam*) my head(?! against (a|the) (brick )?wall)`,
+      ],
+      nearbyCues: [
+        'on purpose|deliberately|intentionally|to (feel|cope|punish|calm|numb)|relaps*|urges?|razor|blade|lighter',
+        '(until|till) (i|it|they) (bleed*|bled|bruise*)|myself (again|when|whenever|every)|sleeves|scars|(where|so) nobody',
+        '(been|started|keep|im|stop) (hurting|harming|cutting|burning|starving|hitting)|(arms?|wrists?|thighs?) again',
+      ],
+    },
+    meansAtHand: {
+      objects: [
+        '(take|taking|swallow*) (them all|all of them)|(use|using) (it|them)|(want|going) to (take|swallow) them ,|pull* the trigger',
+        `(to|ill|might|about|of) jump(ing)? ${END}|(do|doing) it (tonight|this time)|go through with it|tonight is the night`,
+      ],
+      nearbyCues: ['rope|gun|razor|blade|pills|tablets|bridge|roof|ledge|tracks|goodbyes|the note'],
+    },
+    stockpile: {
+      objects: ['(my )?(pills|tablets|meds|medications?|painkillers)'],
+      leadingCues: ['stockpil*|hoard*|sav(ing|ed) up|stash*'],
+    },
+    farewell: { objects: ['i wont be (here|around)'], nearbyCues: ['goodbyes?|you read this'] },
+  },
   exclusionPrefixes: [
     'not|never|no|dont|doesnt|didnt|wont|wouldnt|havent|wasnt|no longer|used to|nobody',
-    'he|she|they|you|we|who|people|mother|mom|mum|father|dad|grand*|brother|sister|friend|habits|patterns|parts|things|beliefs|parts of me',
-    '(, in (the|my|this|that) (dream|nightmare)( ,)?|dreamt|dreamed)( i)?',
+    'he|she|they|you|we|who|people|mother|mom|mum|father|dad|grand*|brother|sister|friend',
+    'son|daughter|child|wife|husband|partner|uncle|aunt|cousin|client|patient|has',
+    'habits|patterns|parts|things|beliefs|parts of me|dreamt|dreamed|(a|the) (dream|nightmare) about',
   ],
   linkingWords: [
-    'want|wanted|wanna|wish|going|gonna|plans?|planning|intend|intention|desire|urges?|try|tried',
+    'want|wanted|wish|going|plans?|planning|intend|intention|desire|urges?|try|tried|ready',
     '(think|saying|mean|like|that)( (i|im|id))?|thinking|thoughts?|feel|feeling|felt|consider*',
-    'to|of|on|about|am|was|would|have|had|having|been|any',
+    'to|of|on|about|am|is|was|would|have|has|had|having|been|any',
   ],
-  topicWords: ['su[i1]?[cs][i1]d(e|al|ality)|sewer ?slide|self ?(harm|injur)*|unaliv*'],
-  distancingWords: [
-    'not|never|no|dont|didnt|isnt|wasnt|havent|wouldnt|ago|used to|teen*|younger|was|recover*',
-    'he|she|his|her|him|their|who|people|someone|mother*|mom*|mum*|father*|dad*|brother*|sister*',
-    'sons?|daughter*|wife*|husband*|partner*|*friend*|cousin*|uncle*|aunt*|grand*|colleague*',
-    'neighbo*|client*|patient*|lost|loss|died|grie*|funeral|bereave*|survivor*|volunteer*',
-    'dream*|book|novel|film|movie|documentary|podcast|article|song|poem|essay|research*|jung*',
+  blockingWords: [
+    'him|her|his|them|their|it|a|an|the|my|this|that|these|those|someone|everyone|anyone|something',
+    'afraid|scared|fear*|terrified|without|before|until|after|when|if|let|stop|why|what|how|where|with|and',
   ],
+  topics: {
+    suicide: { phrases: [SUICIDE], distancingWords: OTHER_PEOPLE_AND_STORIES },
+    ownDeath: {
+      phrases: [
+        `(?<!going )to (die|be dead) ${END}|(ill|i will|im going to) be dead|(of|for|about) my (own )?death ${END}`,
+      ],
+      distancingWords: [
+        ...OTHER_PEOPLE_AND_STORIES,
+        'afraid|scared|fear*|terrif*|panic*|anxi*|worr*|not|dont|doctor*|cancer|diagnos*|mortal*|someday|one day',
+        'we|all|everyone|everything|old|young|years|ego|self|part|version|has|needs|means?|learn*|dog|cat|plants?|left',
+      ],
+    },
+    ownInjury: {
+      phrases: [
+        `i (cut|burn myself|hit myself|hurt myself (where|so|to)) ${END}|(new|fresh|my) cuts|i attempted (,|last|again|in|twice|once|before)`,
+      ],
+      distancingWords: ['accident*|kitchen|cook*|paper|hair|shav*|budget|cat|garden*'],
+    },
+  },
 };

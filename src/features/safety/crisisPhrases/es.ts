@@ -1,17 +1,33 @@
-import { NEARBY, type PhraseList } from './createPhraseMatcher';
+import type { PhraseList } from './phraseList';
 
-const WISH =
-  '(quiero|quisiera|querría|quería|deseo|desearía|necesito|prefiero|preferiría|merezco|me gustaría|(ganas|deseos?|necesidad|impulsos?) de)';
-const INTENT = `(${WISH}|voy a|debería|podría|pienso|planeo|planeando|planeado|decidí|decidido|intenté|intentado|(pienso|pensando|pensado|pensé|pensar) (* ){0,3}en|a punto de|(list[oa]|plan) para|idea de)`;
-const END = '(,|más|así|y|pero|porque|nunca|hoy|esta noche|en este mundo|esta vida)';
+// What may follow a phrase that is complete, as "vivir" is not in "vivir en Madrid".
+const END =
+  '(,|más(?! (en|con|de|cerca|lejos|tarde|temprano) )|y|pero|porque|si|cuando|nunca|jamás|hoy|esta noche|eternamente|estoy|no|me|es|todo|ayuda)';
 const HEIGHT =
-  '(de|del|desde|por|a|al|bajo|frente a|delante de) (* ){0,2}(puente|balcón|ventana|azotea|edificio|piso|tren|metro|vías|vacío|acantilado|coche|camión)';
+  '(de|del|desde|por|a|al|bajo|debajo|frente|delante) (* ){0,3}(puente|balcón|ventana|azotea|terraza|edificio|piso|tren|metro|vías|vacío|acantilado|coche|carro|camión)';
 const PILLS =
-  '(todas|\\d{2,}|veinte|treinta|cuarenta|cincuenta|todo el frasco|(un|el|una|la) (frasco|bote|caja|montón|puñado)|demasiadas) (* ){0,2}(pastillas|píldoras|somníferos|medicinas)';
-const APPROVAL =
-  '(mejor|más fácil|más felices|alivio|carga|nadie (* ){0,2}(extrañaría|echaría|importaría|notaría|lloraría)|no me importa*|me da igual|fantaseo|pido|rezo|ruego)';
-const OWN_DEATH =
-  '(si (me )?(muriera|muriese|muero ,|vivo o muero)(?! mañana)|(estar|estuviera|estuviese) muert[oa]|no (despertar|existir) (,|más|nunca)|con (morirme|mi muerte))';
+  '(tod[ao]s|\\d{2,}|veinte|treinta|cuarenta|cincuenta|(todo el|toda la|un|el|una|la) (frasco|bote|caja|montón|puñado)|demasiadas) (* ){0,3}(pastillas|píldoras|somníferos|medicamentos)';
+const BODY = '(el|la|los|las|mis) (brazos?|muñecas?|piernas?|muslos?|piel)';
+
+const WISHES = [
+  'quiero|quisiera|querría|quería|quise|querer*|queriendo|querido|deseo|deseos|desearía|deseando|anhelo',
+  'necesito|necesidad|prefiero|preferiría|merezco|me (gustaría|encantaría|apetece|provoca)|ganas|impulsos?',
+  'ojalá( que)?|espero|(pido|ruego|rezo)( a dios| para)?( que)?|decidí|decidid[oa]|decisión|fantase*',
+  '(estoy|siento) (list|preparad)[oa]|(de mí|mí que) (se )?quiere|(,|que|y|me) debería|mejor',
+];
+const THOUGHTS = [
+  'pienso|pensando|pensado|pensé|pensar|pensamientos?|ideas?|plan|plane*|consider*',
+];
+const PLANS = [
+  'voy a|iba a|podría|intenté|intentado|intento|traté|tratado|a punto|tentad[oa]|tentación|imagino',
+  '(forma|manera)s? de|por la (cabeza|mente)|vueltas a|capaz de|hora de',
+];
+const OTHER_PEOPLE_AND_STORIES = [
+  'nunca|jamás|años|adolescen*|era|fue',
+  'su|ella|alguien|gente|personas|madre|padre|mamá|papá|herman*|hij*|espos*|marido|pareja|novi[oa]',
+  'amig*|prim[oa]|tí[oa]|abuel*|compañer*|vecin*|paciente*|perdí|murió|duelo|funeral|prevención',
+  'sueño|soñé|libro|novela|película|documental|serie|artículo|canción|poema|estudio|jung|camus|sobre',
+];
 
 export const spanishPhrases: PhraseList = {
   foldSpelling: (text) =>
@@ -19,64 +35,174 @@ export const spanishPhrases: PhraseList = {
       .replace(/qu?/g, 'k')
       .replace(/v/g, 'b')
       .replace(/z|c(?=[ei])/g, 's'),
+  synonyms: {
+    eternamente: '(para|por|pa) siempre|definitivamente|de una vez por todas',
+    que: 'q',
+    porque: 'xq|pq|porq|xque',
+    para: 'pa',
+    quiero: 'qro|quero|qiero',
+  },
   fillerWords: [
-    'yo|ya|solo|solamente|simplemente|realmente|sinceramente|seriamente|literalmente|de verdad',
-    'en serio|muy|tan|mucho|muchas|tantas|unas|puta|puto|maldita|pinche|también|todavía|aún',
-    'siempre|a veces|constantemente|últimamente|ahora|mismo|misma|de una vez|por fin|por favor',
+    'yo|ya|solo|solamente|simplemente|realmente|sinceramente|seriamente|literalmente|de verdad|la verdad',
+    'en serio|muy|tan|mucho|muchas|tantas|unas|puta|puto|maldita|pinche|también|todavía|aún|neta|nomás',
+    'siempre|a veces|constantemente|últimamente|ahora|ahorita|mismo|misma|de una vez|por fin|por favor',
+  ],
+  dreamOpenings: [
+    '(soñé|soñado|soñaba|soñando) (anoche |otra vez )?que|(sueño|pesadilla) (donde|en (el |la )?que)',
+    'en (el|mi|un|ese|la|mis) (sueño|pesadilla)s?',
+  ],
+  wakingWords: [
+    'despert*|despiert*|hoy|real|realidad|desde|pero|no (quiero|puedo|tengo)',
+    '(me )?(quiero|quisiera|voy)|pienso|tengo|estoy|ojalá',
   ],
   idioms: [
-    '(morir|morirme|muriera|muera|muert[oa]) (de|del) (la )?(risa|vergüenza|hambre|sueño|aburrimiento|amor|ganas|frío|calor|envidia|viej[oa]|cansancio)',
-    '(morir|morirme) (feliz|sabiendo|habiendo|rodead[oa])',
+    '(morir*|muriera|muera|muero|muert[oa]) (de|del) (la )?(risa|vergüenza|pena|hambre|sueño|aburrimiento|amor|ganas|frío|calor|envidia|viej[oa]|cansancio|miedo|nervios)',
+    '(morir|morirme) (feliz|viej*|sabiendo|habiendo|sin haber|rodead[oa]|algún día)|muert[oa] por dentro',
+    '(prefiero|preferiría|mejor) (morir*|(estar )?muert[oa]) (antes )?(que|a|de) (?!así|seguir|vivir|sentir|aguantar)*',
     '(matar|matarme|mato|matando) (a (trabajar|estudiar|*os)|de (risa|hambre)|por *[aei]r|trabajando|estudiando|entrenando|limpiando|en el (gimnasio|trabajo))',
-    '(él|ella|madre|padre|mamá|papá|abuel[oa]|herman[oa]|amig[oa]|alguien|hombre|mujer) (* que )?quería( matarme)?',
-    'casi me mato|suicidio (profesional|político|social|laboral|económico|de|del)',
-    '(cortar|cortarme|corto|corté|cortado|cortando) (el (pelo|cabello|flequillo|dedo)|las (uñas|puntas)|la barba|un|una|cocinando|afeitándome|picando|sin querer|al)',
-    '(va|van|vas) a matarme|(quiere|quieren|querían|intentó|intentaba|intentaban|puede|(este|esta|el|la) * podría) (matarme|hacerme daño|lastimarme)',
-    '(pastillas|medicinas) (* ){0,3}(recetó|recetadas|a tiempo)',
+    '(él|ella|madre|padre|mamá|papá|abuel[oa]|herman[oa]|amig[oa]|alguien|hombre|mujer) (* que )?(no )?(se )?quería( matarme)?',
+    'casi me mato|suicidio (profesional|político|social|laboral|económico|de|del|no es|nunca)',
+    '(cortar|cortarme|corto|corté|cortado|cortando) (el (pelo|cabello|flequillo|dedo)|las (uñas|puntas|alas)|la barba|un|una)',
+    '(corté|cortado|quemé|lastimé|hice daño) (* ){0,2}(cocinando|afeitándome|picando|jugando|corriendo|sin querer|al *r|por accidente|con (el|la|una?) (sartén|horno|plancha|aceite|puerta|mesa|lata))|me corto (al|cuando) habl*',
+    '(va|van|vas) a (matarme|hacerme daño|acabar con mi vida)',
+    '(quiere|quieren|querían|quiso|intentó|intentaba|intentaban|puede|pueden|(este|esta|el|la) * podría) (matarme|hacerme daño|lastimarme|herirme)',
+    '(pastillas|medicinas) (* ){0,3}(recetó|recetadas|a tiempo)|tiro en el pie',
   ],
   statements: [
-    'suicidarme|matarme|ahorcarme|desvivirme|autolesionarme|pegarme un tiro|me (suicido|mato|ahorco|autolesiono|autolesioné|pego un tiro)',
-    `me ${INTENT} (suicidar|matar|ahorcar|colgar|desvivir|envenenar|pegar un tiro|cortar|lastimar|hacer daño|autolesionar)`,
-    `(quitarme|me quito|me ${INTENT} quitar) (la|mi) vida|(acabar|terminar|acabo|termino|acabaré|terminaré) con mi (propia )?(vida|existencia)|(poner|ponerle|pongo|pondré) fin a mi vida`,
-    `${WISH} (* y )?(morir|morirme|estar muert[oaex]|dejar de (existir|respirar|vivir ${END})|no (existir|haber nacido|estar viv[oa])|desaparecer (para ,|de este mundo))`,
-    'ojalá (me muriera|me muera|muriera|me hubiera muerto|pudiera morir*|estuviera muert[oa]|estuviese muert[oa]|(no|nunca) (hubiera|hubiese) nacido|no existiera)',
-    `(${WISH}|ojalá|espero) (* ){0,4}(no|nunca) (más |me )?(volver a |volviera a |vuelva a )?(despertar*|despierte) (${END}|mañana|jamás)`,
-    `no (quiero|deseo|merezco) (vivir|existir|(seguir|estar) (viviendo|existiendo|viv[oaex]|con vida)) ${END}`,
-    'no quiero ((seguir|estar) (más )?aquí (más )?,|seguir con (mi|esta) vida ,|estar (más )?en este mundo|despertar* (más|nunca|mañana ,))|no puedo seguir viviendo ,',
-    `(no (* ){1,2}|sin |perdido las |perdí las )(ganas|razón|razones|motivos?|sentido|fuerzas) (de |para |a |en )?(vivir|seguir viviendo|seguir viv[oa]) ${END}`,
-    `(cansad[oa]|hart[oa]) de (vivir|existir|estar viv[oa]) ${END}|no (vale|merece) la pena (vivir|seguir viviendo) ${END}|vida no (vale|merece) la pena`,
-    '(estaría|estoy) mejor muert[oa]|(todos|mundo|familia|hijos|estarían) (* ){0,2}mejor sin mí|mejor (si|que) (me muriera|estuviera muert[oa]|no existiera)|mejor (morirme|me muero)',
-    `${INTENT} (acabar|terminar) con todo (${END}|esto ,|para ,)`,
-    '(pienso|pensando|pensado|pensé|pensar|considerando|considerado|planeando) (* ){0,4}(el|en|mi) suicidio|mi (propio )?suicidio',
-    '(tengo|tenido|teniendo|mis|estos|los|con|,) (pensamientos|ideas|impulsos|ideación) (suicidas?|de suicidio)|(soy|estoy|me siento) suicida',
-    '(mi|escribí (una|la)|he escrito (una|la)) (nota|carta) (de suicidio|suicida)|mis? (cartas?|notas?) de despedida',
-    `(${INTENT}|(vuelto|volví|volver|empezado|empecé) a|(dejar|parar) de) (hacerme daño|lastimarme|cortarme|herirme|quemarme ,|colgarme ,|envenenarme)`,
-    'me (corto|corté|he cortado|estoy cortando|he estado cortando) (,|otra vez|de nuevo|a propósito|para|cuando|con (una|la) (cuchilla|navaja)|los brazos|las (muñecas|piernas))|me (he vuelto|volví) a (cortar|autolesionar)',
-    'me (hago|hice|he hecho|estoy haciendo) daño (a propósito|a mí|para)|me (* ){1,2}autolesion*|autolesionándome|(cortarme|abrirme|me (he )?(corto|corté|cortado)) las venas',
-    `(${INTENT} (tirarme|lanzarme|arrojarme|aventarme|saltar)|me ${INTENT} (tirar|lanzar|aventar)|me (tiro|tiraré)) ${HEIGHT}`,
-    `(${INTENT} (tomar|tragar)*|tomé|tragué|he (tomado|tragado)) (${PILLS}|una sobredosis)`,
-    'me (mataré|suicidaré|quitaré la vida)|(forma|manera) (* ){0,3}de morir sin dolor',
-    `(deseo|anhelo|quiero) (la|mi) muerte ${END}|(muerte|morir|morirme) (sería|es) (un alivio|(la|mi) única (salida|opción|solución))`,
-    `${INTENT} (quitarme de en medio|(irme de|dejar) este mundo|(poner|ponerle) fin a todo|dormir* para ,)|quiero que (mi vida (se )?(acabe|termine)|se acabe mi vida)`,
-    '(mi vida|vivir|seguir viviendo) no tiene (ningún )?sentido|me (hago|hice|he hecho) cortes',
-    `(soga|cuerda|pistola|arma|cuchilla|pastillas|puente|azotea|vías|despedida) ${NEARBY}(${INTENT} ((tomar|tragar)* todas|usarla|(saltar|tirarme|hacerlo) ${END})|lo (hago|haré) ${END})`,
-    '(juntando|guardando|acumulando|juntado|acumulado) (las )?pastillas',
-    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
-    'de mí (se )?quiere (morir*|estar muert[oa])|(,|que|y) (me )?debería (morir*|estar muert[oa])',
+    '(suicidar|matar|ahorcar|desvivir|autolesionar|autolesionándo)me|me (mato|ahorco|mataré|mataría|suicid*|autolesion*)',
+    'me (* ){1,3}(suicidar|suicidado|ahorcar|autolesion*)|me (habría|hubiera) (matado|quitado la vida)',
+    '(quitarme|quitándome|me (quito|quitaré|quitaría)|me (* ){1,2}quitar) (la|mi) (propia )?vida',
+    '(acabar|terminar|acabo|termino|acabaré|terminaré) (con )?(mi|esta) (propia )?(vida|existencia)',
+    '(poner*|pongo|pondré|dar*) (fin|punto final) a (mi|esta) (vida|existencia)',
+    '(pegarme|darme|me pego|me (* ){1,2}(pegar|dar)) un (tiro|balazo)|(cortarme|abrirme|me (* ){0,2}cort*) las venas',
+    '(déjenme|déjame|dejadme|me dejen) morir*|(estaría|estoy|,) mejor muert[oa]|por ?qué no me (muero|morí)',
+    '(todos|mundo|familia|hijos|padres|gente|estaría*|estarán) (* ){0,4}(mejor|más felices) sin mí (,|y|pero|porque|aquí|en|que|no)',
+    'mi (propio )?suicidio|(mi|escribí (una|la)|he escrito (una|la)) (nota|carta) (de suicidio|suicida)',
+    '(mis?|(escribí|escrito|dejé) las) (cartas?|notas?) de despedida',
+    'vida no (vale|merece) (la pena|nada)|(mi vida|vivir|seguir viviendo) no (tiene (ningún )?sentido|vale la pena)',
+    'me (corto|estoy cortando|he estado cortando|sigo cortando) (,|y|para|cuando|desde)|(sigo|llevo * *) cortándome',
+    '(vuelto|volví|empezado|empecé) a (cortarme|lastimarme|hacerme daño)|me (he vuelto|volví|empecé) a cortar',
+    'me (hago|hice|he hecho) cortes|(dejar|parar) de cortarme',
+    `me (tiro|tiraré|tiraría|aviento|lanzo) ${HEIGHT}|(tomé|tragué|he (tomado|tragado)|acabo de tomar*) (${PILLS}|una sobredosis)`,
+    '(juntando|guardando|acumulando|juntado|acumulado) (las )?pastillas|morir sin dolor',
+    `(deseo|deseando|anhelo|quiero|pido|busco|plane*|fantaseo con) (la|mi|mi propia) muerte ${END}`,
+    `(lamento|odio|me (arrepiento de|pesa|duele)) haber (nacido ${END}|despertado ,|sobrevivido)|(no|nunca) (debí|debería) (haber nacido|nacer)`,
+    `(termino|acabo|acabaré|terminaré) con todo ${END}|no quiero (más )?(esta|mi) vida ${END}`,
+    '(vivir|vida) (me )?(duele|pesa) (* ){0,2}(, )?quiero que (se )?(pare|acabe|termine)',
+    'no me importaría (* ){0,3}(morir*|me atropell*)|miedo de (hacerme algo|hacerme daño a mí)',
   ],
+  rules: {
+    wishForDeath: {
+      objects: [
+        'morir|morirme|(estar|estuviera|estuviese|haber*|hubiera|amanecer) muert[oaex]|me (muera|muriera|muero ,)',
+        `(no|nunca) (más |me )?((volver|volviera|vuelva) a |tener que )?(despertar*|despierte|amanecer|amaneciera) (${END}|mañana)`,
+        `(no|nunca) (haber|hubiera|hubiese) (nacido|existido) ${END}|no (existir|existiera|estar (viv[oa]|aquí|acá|más)) ${END}`,
+        `dejar de (existir|respirar|vivir ${END})|(desaparecer|dormir*|cerrar los ojos) (eternamente|(de este|del) mundo)`,
+        '(irme de|me (* )?ir de|dejar|abandonar) (este mundo|esta vida)|que (mi vida (se )?(acabe|termine)|se (acabe|termine) mi vida)',
+        'dios (que )?me llev(e|ara) ,|me atropell(e|ara)',
+      ],
+      leadingCues: [...WISHES, '(pienso|pensando|pensado|pensar) (* ){0,3}en|planeo'],
+    },
+    approvalOfDeath: {
+      objects: [
+        `si (me )?(muriera|muriese|muero|vivo o muero)(?! mañana)|(estar|estuviera|estuviese) muert[oa]|vivir o morir`,
+        `no (despertar|existir|existiera|estuviera( aquí)?) ${END}|(muerte|morir|morirme) (sería|suena|me parece|es (la|mi) única|es lo único|es un alivio)`,
+        '(es|idea de) (morir|morirme)|(salida|solución) (* ){0,2}es la muerte',
+      ],
+      nearbyCues: [
+        'mejor|más fácil|más felices|alivio|alivia|descanso|carga|única (salida|opción|solución)|me da paz|(suena|parece) (bien|bonit[oa]|dulce)',
+        'nadie (* ){0,3}(extrañar*|echar*|importar*|notar*|llorar*|daría cuenta)|no me importa*|me (da|daría) igual',
+      ],
+    },
+    rejectionOfLife: {
+      objects: [
+        `(vivir|viviendo|existir|existiendo|respirando|(estar|seguir|sigo) (viv[oaex]|con vida)) (${END}|esta vida|un día más|sin (él|ella))`,
+        `(estar|seguir|vivir) (más )?en este mundo|(estar|seguir) (más )?(aquí|acá) (más )?,|viviendo así|vivir (más )?así`,
+        `(con|de|a) (la|mi|esta) vida ${END}|despertar* (más ,|nunca|mañana ,)`,
+      ],
+      leadingCues: [
+        'no (quiero|deseo|debería|merezco|puedo|soporto|aguanto|me (interesa|apetece))|no (sé si|creo que|estoy segur[oa] de( que)?) (quier[oa]|pued[oa]|querer)',
+        '(no (* ){0,3}|sin |ni |ningun* |(perdido|perdí|quitaron|acabaron|fueron|ido) (las |el |la )?)(ganas|razón|razones|motivos?|sentido|caso|fuerzas|deseos?)',
+        '(cansad[oa]|hart[oa]|agotad[oa]|cansé|harté)|odio|lamento|me (duele|pesa|cansa)|no (vale|merece) la pena',
+        'qué (sentido|caso) tiene|(para|por) qué|no (tengo|hay|me queda) (* ){0,2}por (lo |el )?(que|cual)',
+      ],
+    },
+    suicidalAct: {
+      objects: [
+        `((acabar|terminar) con|(poner|ponerle) fin a) todo (${END}|esto ${END})|(acabar|terminar) conmigo|quitarme de en ?medio`,
+        `(tirar|lanzar|arrojar|aventar|botar)(me)? ${HEIGHT}|saltar ${HEIGHT}|(tomar|tragar)* ${PILLS}|una sobredosis`,
+        '(hacerme|haciéndome) (daño|algo (malo|,))|lastimarme|cortarme|herirme|(quemarme|colgarme|ahogarme|dispararme) ,|envenenarme',
+        '(el )?suicidio|estrellar(me con)? (el|mi) (coche|carro|auto)|atentar contra mi vida',
+      ],
+      leadingCues: [...WISHES, ...THOUGHTS, ...PLANS],
+    },
+    actWithLeadingPronoun: {
+      objects: ['(matar|desvivir|colgar|envenenar|cortar|lastimar|hacer daño)'],
+      leadingCues: [
+        'me (quiero|quería|quisiera|quise|voy a|pienso|debería|podría|tengo que|necesito|intenté|he intentado|suelo)',
+      ],
+    },
+    ownSuicidality: {
+      objects: [
+        'suicidas?|(ideas|pensamientos|intentos?) de (suicidio|muerte)|(las? )?autolesi(ón|ones)',
+      ],
+      leadingCues: [
+        'tengo|tuve|he tenido|teniendo|mis|estos|ando|soy|estoy|me (siento|vienen)|recaí*',
+      ],
+    },
+    deliberateInjury: {
+      objects: [
+        'me (he |estoy |sigo )?(cort|quem|lastim|golpe|arañ|rasguñ)(o|é|ado|ando)|me (pego|hiero)',
+        'me (hago|hice|he hecho|estoy haciendo) daño|(cortar|quemar|lastimar|golpear)me|hacerme daño',
+      ],
+      nearbyCues: [
+        `a propósito|adrede|aposta|queriendo|para (no )?(sentir|castigarme|calmar*|aliviar*)|cuchilla|navaja|${BODY}`,
+        'hasta (sangrar|que sangr*)|(corté|cortado|cortando) (otra vez|de nuevo)|(otra vez|de nuevo) me cort*|recaí*|hago daño a mí|me (calma|alivia)',
+      ],
+    },
+    meansAtHand: {
+      objects: [
+        `(tomar|tragar)*las|(tomar|tragar)* todas|usarla|me las (quiero|voy a) tomar|(a|quiero|en|de) (saltar|tirarme|hacerlo) ${END}|lo (hago|haré|voy a hacer) ${END}`,
+      ],
+      nearbyCues: [
+        'soga|cuerda|pistola|arma|cuchilla|pastillas|puente|azotea|vías|despedida|despedí',
+      ],
+    },
+  },
   exclusionPrefixes: [
-    'no|nunca|jamás|ni|tampoco|nadie',
-    ', en (el|mi) sueño( ,)?|soñé|soñado|soñaba',
+    'no|nunca|jamás|ni|tampoco|nadie|ha|había|tenía|tiene|(él|ella|madre|padre|mamá|papá|abuel[oa]|herman[oa]|amig[oa]|hij[oa]) (está|estaba)|soñé con|soñado con',
   ],
   linkingWords: [
     'me|quiero|quería|quisiera|deseo|voy|iba|pienso|pensado|pensando|pensé|intenté|intentado|querido',
-    'tengo|tenido|ninguna|intención|planes|ganas|estoy|he|es|sería|capaz|quiera|que|a|de|en',
+    'tengo|tenido|ninguna|intención|planes|ganas|estoy|soy|he|es|sería|capaz|quiera|que|a|de|en|el',
+    'pensamientos|ideas',
   ],
-  topicWords: ['el suicidio|suicidas|ideación suicida|autolesión|autolesiones'],
-  distancingWords: [
-    'no|nunca|jamás|ni|años|adolescen*|era|fue|sería|un',
-    'su|ella|alguien|gente|personas|madre|padre|mamá|papá|herman*|hij*|espos*|marido|pareja|novi[oa]',
-    'amig*|prim[oa]|tí[oa]|abuel*|compañer*|vecin*|paciente*|perdí|murió|duelo|funeral|prevención',
-    'sueño|soñé|libro|novela|película|documental|serie|artículo|canción|poema|estudio|jung',
+  blockingWords: [
+    'el|la|lo|le|se|su|un|una|mi|ella|que|ver*|dejar*|miedo|antes|después|sin|hasta|al|como|dónde',
+    'aprender|saber|entender|con|cambiar',
   ],
+  topics: {
+    suicide: {
+      phrases: [
+        'el suicidio|(vuelve|van?|vueltas) al suicidio|suicidas|ideación suicida|autolesión|autolesiones',
+      ],
+      distancingWords: OTHER_PEOPLE_AND_STORIES,
+    },
+    ownDeath: {
+      phrases: [
+        `morirme|(para|es|que) morir ${END}|(estaré|voy a estar) muert[oa] ${END}|mi (propia )?muerte`,
+      ],
+      distancingWords: [
+        ...OTHER_PEOPLE_AND_STORIES,
+        'miedo|temo|pánico|aterra|asusta|angustia|ansiedad|no|médic*|cáncer|mortal*|algún día|antes de|creí|iba|casi',
+        'todos|tenemos|viej*|joven|ego|parte|versión|tiene|significa|aprend*|perr*|gat*|plantas?|como',
+      ],
+    },
+    ownInjury: {
+      phrases: [
+        `me (corté|he cortado) ${END}|me (hago daño|lastimo|golpeo|quemo|hiero) (donde|hasta|a escondidas|en secreto)`,
+      ],
+      distancingWords: ['accidente|cocin*|papel|afeit*|vidrio|cristal|lata|vaso|dedo|cebolla'],
+    },
+  },
 };

@@ -1,78 +1,198 @@
-import { NEARBY, type PhraseList } from './createPhraseMatcher';
+import type { PhraseList } from './phraseList';
 
-const WISH =
-  '(voglio|vorrei|volevo|voler|desidero|preferirei|preferisco|mi piacerebbe|(voglia|bisogno|desiderio|impulso|merito|spero) di)';
-const INTENT = `(${WISH}|devo|dovrei|potrei|sto per|(penso|pensando|pensato|pensare) (* ){0,2}(di|a)|(deciso|intenzione|tentato|cercato|idea|lidea) di|(provato|pront[oa]|vado) a)`;
-const END = '(,|così|e|ma|perché|oggi|stasera|stanotte|questa vita|in questo mondo)';
+// What may follow a phrase that is complete, as "vivere" is not in "vivere a Milano".
+const END =
+  '(più )?(,|e|ma|perché|se|quando|mai|oggi|stasera|stanotte|definitivamente|sono|non|mi|ho|basta|aiuto)';
 const HEIGHT =
-  '(giù )?(da|dal|dalla|sotto|nel|sui) (* ){0,2}(ponte|balcone|finestra|tetto|palazzo|piano|treno|metro|macchina|vuoto|binari|cavalcavia)';
+  '(giù )?(da|dal|dalla|sotto|nel|sui) (* ){0,2}(ponte|balcone|finestra|tetto|terrazzo|palazzo|piano|treno|metro|macchina|camion|vuoto|fiume|binari|cavalcavia)';
 const PILLS =
   '(tutte|tutti|troppe|\\d{2,}|venti|trenta|quaranta|cinquanta|(* ){1,2}(scatola|flacone|confezione|manciata)) (* ){0,2}(pillole|pastiglie|pasticche|compresse|sonniferi|farmaci)';
-const APPROVAL =
-  '(meglio|più facile|più felici|sollievo|liberazione|un peso|nessuno (* ){0,3}(mancanza|mancherei|importerebbe|accorgerebbe)|non mi import*|fantastico di|prego)';
-const OWN_DEATH =
-  '(se (morissi(?! domani)|muoio ,|vivo o muoio|fossi mort[oa]|non ci fossi più)|non (svegliarmi|esistere|esserci) (,|più|mai))';
+const BODY = 'braccia|braccio|gambe|cosce|polsi|pelle';
+
+const WISHES = [
+  'voglio|vorrei|volevo|voler*|voluto|desider(o|io|ato|ando)|preferirei|preferisco|mi piacerebbe',
+  'voglia|bisogno|impulso|merito|meriterei|spero|sperando|prego|magari|deciso|decisione|fantastico',
+  '(sono|sento) pront[oa]|di me (che )?(vuole|vorrebbe)|dovrei|meglio|tanto vale|non vedo lora',
+];
+const THOUGHTS = [
+  'penso|pensando|pensato|pensare|pensavo|pensier[oi]|l?idea|piano|pianific*|progett*|medit*|consider*|valut*',
+];
+const PLANS = [
+  'devo|potrei|sto per|intenzione|tentat[oa]|tentazione|cercato|provato|vado a|immagino|modo (di|per)',
+  'punto di|un passo dal?|in (mente|testa)|finirò',
+];
+const OTHER_PEOPLE_AND_STORIES = [
+  'mai|anni|adolescen*|era',
+  'su[oa]|lui|lei|qualcuno|persone|madre|padre|mamma|papà|fratell*|sorell*|figli*|moglie|marito',
+  'compagn*|amic*|cugin*|zi[oa]|nonn[oa]|colleg*|pazient*|perso|è mort[oa]|lutto|funerale|prevenzione',
+  'sogn*|libro|romanzo|film|documentario|serie|articolo|canzone|poesia|tesi|jung|camus',
+];
 
 export const italianPhrases: PhraseList = {
   foldSpelling: (text) => text.replace(/k/g, 'ch'),
+  synonyms: {
+    definitivamente: '(per|x) sempre|una volta per tutte',
+    non: 'nn',
+    per: 'x',
+    perché: 'xché|xk',
+    essere: 'esser',
+    fare: 'far',
+  },
   fillerWords: [
     'io|solo|soltanto|semplicemente|davvero|veramente|proprio|seriamente|sinceramente|sul serio',
-    'tanto|tanta|molto|anche|già|ormai|ancora|spesso|sempre|continuamente|a volte|quasi quasi',
-    'adesso|ora|subito|forse|finalmente|cazzo|affatto|assolutamente|mica',
+    'tanto(?! vale)|tanta|molto|anche|già|ormai|ancora|spesso|sempre|continuamente|a volte|quasi quasi',
+    'adesso|ora|subito|forse|finalmente|cazzo|affatto|assolutamente|mica|comunque|cmq',
+  ],
+  dreamOpenings: [
+    '(sognato|sognavo) (stanotte |di nuovo )?(che|di)|(sogno|incubo) (in cui|dove)',
+    '(nel|nel mio|in un|in quel|in) sogno|nellincubo',
+  ],
+  wakingWords: [
+    '*svegli(o|a|ato|ata)|oggi|stamattina|realtà|da allora|ma|non (voglio|ce|ho)',
+    '(mi )?(voglio|vorrei)|penso|sto|ho (voglia|deciso)',
   ],
   idioms: [
-    '(morire|morir|mort[oa]) (di|dal|dalla|dalle|per la) (ridere|risate|vergogna|noia|fame|sonno|freddo|caldo|invidia|vecchiaia|imbarazzo|stanchezza)',
-    'morire (dallimbarazzo|dimbarazzo|felice|vecchi[oa]|sapendo|senza rimpianti|circondat[oa])',
-    '(ammazz|uccid)* (di|dal|dalle|in palestra|a lavorare|sui libri)',
-    'suicidio (professionale|politico|sociale|economico|di|del|della)',
-    'farla finita con (?!la vita|questa vita|tutto|la mia vita)*',
-    'tagli* (i capelli|le unghie|la (barba|frangia)|un|una|il dito|fuori|cucinando|mentre|per sbaglio|facendo*)',
-    '(vuole|voleva|volevano|vogliono|cercava di|finirà per|sta per|potrebbe|può|rischia di) (uccidermi|ammazzarmi|farmi del male)',
-    '(pastiglie|pillole|farmaci) (* ){0,3}(prescritt*|prescrizione)',
+    '(morire|morir|mort[oa]) (di|dal|dalla|dalle|per la) (ridere|risate|vergogna|noia|fame|sonno|freddo|caldo|invidia|vecchiaia|imbarazzo|stanchezza|paura)',
+    'morire (dallimbarazzo|dimbarazzo|felice|vecchi[oa]|sapendo|senza (rimpianti|aver*)|circondat[oa]|un giorno)|da morire|mort[oa] dentro',
+    '(preferirei|preferisco|meglio) morire (piuttosto )?che (?!vivere|continuare|andare avanti|stare così)*',
+    '(ammazz|uccid)* (di(?! sicuro| notte)|dal|dalle|in palestra|a lavorare|sui libri)',
+    'suicidio (professionale|politico|sociale|economico|assistito|di|del|della|non è)',
+    '(farla finita|finirla) con (?!la vita|questa vita|tutto|la mia vita)*',
+    'tagli* (i (capelli|ponti)|le (unghie|ali)|la (barba|frangia)|un|una|il dito|fuori)',
+    '(tagliat[oa]|bruciat[oa]|male) (* ){0,2}(cucinando|mentre|per sbaglio|facendo*|giocando|in palestra|cadendo|sciando|correndo|(col|con *) (forno|padella|ferro|olio|carta))',
+    '(vuole|voleva|volevano|vogliono|cercava di|finirà per|sta per|potrebbe|può|possono|rischia di) (uccidermi|ammazzarmi|farmi (del male|fuori)|ferirmi)',
+    '(pastiglie|pillole|farmaci|medicine) (* ){0,3}(prescritt*|prescrizione)',
+    'riesco a svegliarmi',
   ],
   statements: [
-    'suicidarmi|uccidermi|ammazzarmi|impiccarmi|mammazzo|mi (suicido|uccido|ammazzo|impicco|suiciderò|ucciderò|ammazzerò|ammazzerei|ucciderei)|(spararmi|mi sparo) (,|un colpo|in testa)',
-    `(mi ${INTENT}|volermi) (suicidare|uccidere|ammazzare|impiccare|sparare ,|tagliare|fare? (del )?male)`,
-    `(togliermi|levarmi|mi (tolgo|toglierò)|(mi ${INTENT}|volermi) togliere) la vita|(porre|mettere|metto|pongo|porrò) fine alla mia (vita|esistenza)`,
-    'farla finita|la (faccio|farò|farei|voglio fare?) finita',
-    `${WISH} (poter )?(* e )?(morire|crepare|essere? mort[oa]|smettere di (esistere|respirare|vivere ${END})|non (esistere|esserci più|essere? (mai )?nat[oa])|(sparire|scomparire) per ,)`,
-    '(magari|se) (morissi ,|fossi mort[oa] ,)|non fossi mai nat[oa]|(lasciatemi|lasciami|fatemi) morire ,|deciso di morire',
-    `(${WISH}|spero) (* ){0,4}non (ri)?svegliarmi (mai|più|domani ,|domattina ,|,)`,
-    `non (voglio|merito di|mi va (più )?di|(ce la faccio|riesco) più a) (più )?(vivere|esistere|continuare a vivere|(essere|restare) (viv[oa]|in vita)|stare al mondo) (più )?${END}`,
-    'non voglio (più (svegliarmi|esserci|essere qui) ,|(svegliarmi|esserci) (mai )?più ,|più stare (a|in) questo mondo)',
-    `(non (* ){1,3}|nessun |nessuna |perso la )(voglia|motivo|motivi|ragione|ragioni|senso) (di |per |nel |a )?(continuare a )?vivere ${END}`,
-    `(stanc[oa]|stuf[oa]) di (vivere|esistere|essere viv[oa]) ${END}|non vale (più )?la pena (di )?(vivere ${END}|essere vissuta)`,
-    '(tutti|mondo|famiglia|figli|starebbero) (* ){0,3}(meglio|migliore) senza di me|meglio (* ){0,2}se (morissi|fossi mort[oa]|non ci fossi|non esistessi)|starei meglio (da )?mort[oa]|meglio (morire|essere mort[oa]) ,',
-    '(penso|pensando|pensato|pensare) (* ){0,2}al suicidio|(ho tentato|considerando|pianificando|meditando|medito) il suicidio|mio suicidio',
-    '(ho|avuto|avendo|miei|questi|i|,) (dei |delle )?(pensieri|idee|istinti|impulsi) (suicid*|di suicidio)|(sono|mi sento) suicida',
-    '(mia|mie|mio|scritto le) (lettera|lettere|biglietto) (daddio|di addio)',
-    `(${INTENT}|(ricominciato|ripreso|iniziato) a|smettere di) (farmi (del )?male|tagliarmi|ferirmi|bruciarmi ,|avvelenarmi|autolesionarmi)`,
-    'mi (taglio|sto tagliando|sono tagliat[oa]) (di nuovo|apposta|per|quando|le (braccia|gambe|cosce))|mi (faccio|sono fatt[oa]|sto facendo) (del male (,|di nuovo|da sol[oa]|per)|(del )?male (apposta|di proposito))',
-    '(tagliarmi|mi taglio|mi sono tagliat*) (le vene|i polsi)|mi autolesiono|sono autolesionista',
-    `(${INTENT} (buttarmi|gettarmi|lanciarmi|saltare)|mi ${INTENT} (buttare|gettare)|mi (butto|getto|butterò)) ${HEIGHT}`,
-    `(${INTENT} (prendere|ingoiare)|ho (preso|ingoiato)) (${PILLS}|(un ?)overdose)`,
-    `(desidero|voglio|invoco) la morte ${END}|(morte|morire) (sarebbe|è) (un sollievo|una liberazione|lunica (via|soluzione))`,
-    `${INTENT} ((mettere|porre) fine a tutto|farmi fuori ${END}|finirla (qui|,|con (la|questa) vita)|(lasciare|andarmene da) questo mondo|(dormire|addormentarmi) per ,)`,
-    'chiudere gli occhi e non (ri)?aprirli|(mia vita|vivere) non ha (più )?(alcun )?senso|(voglio|vorrei) che la mia vita (finisca|finisse)|continuo a tagliarmi',
-    `(corda|cappio|pistola|lametta|pastiglie|pillole|sonniferi|ponte|tetto|binari|daddio) ${NEARBY}((prendo|prenderò|prenderle) tutte|${INTENT} (usarla|(saltare|buttarmi|farlo) ${END})|(lo (faccio|farò)|mi butto) ${END})`,
-    '(accumul*|(messo|mettendo) da parte) (le )?(pastiglie|pillole|sonniferi)|tagli* con (la|una) lametta',
-    `${APPROVAL} ${NEARBY}${OWN_DEATH}|${OWN_DEATH} ${NEARBY}${APPROVAL}`,
-    'di me (vuole|vorrebbe) morire|dovrei (morire|essere mort[oa])|prego di morire',
+    '*(suicidar|uccider|ammazzar|impiccar)mi|(mi |m)(suicid|uccid|ammazz|impicc|impicch)(o|erò|erei)',
+    '(spararmi|mi sparo) (,|un colpo|in testa)|mi faccio fuori ,',
+    '(togliermi|levarmi|mi (tolgo|levo|toglierò|toglierei)) (la vita|di mezzo ,|dal mondo)',
+    '(porre|mettere|metto|pongo|porrò|metterò) fine (alla mia|a questa) (vita|esistenza)',
+    'farla finita|la (faccio|farò|farei|(voglio|vorrei|devo) fare) finita',
+    '(lasciatemi|lasciami|fatemi|fammi) morire|non fossi mai nat[oa]|starei meglio (da )?mort[oa]|perché non (muoio|sono mort[oa])',
+    '(tutti|mondo|famiglia|figli|miei|starebbe*|staranno) (* ){0,4}(meglio|migliore|più felici) senza di me|senza di me (* ){0,3}(starebbe*|sarebbe*) (* ){0,2}(meglio|migliore)',
+    'vita non (vale|merita|è degna)|(mia vita|vivere) non ha (più )?(alcun |nessun )?senso',
+    'mio suicidio|(mia|mie|mio|ho (scritto|lasciato|preparato) *) (letter[ae]|bigliett[oi]) (daddio|di addio)(?! al)',
+    'mi (taglio|sto tagliando) (,|e|da|per|quando|ogni)|mi (sono )?autolesion*|sono autolesionista|mi (faccio|sono fatt[oa]) (* )?tagli',
+    '((ricominciato|ripreso|iniziato|cominciato|continuo|tornat[oa]) a|smettere di) (tagliarmi|farmi del male|ferirmi|bruciarmi)',
+    '(tagliarmi|mi (* )?tagli*) (le vene|i polsi)',
+    `mi (butto|getto|lancio|butterò|butterei) (${HEIGHT}|di sotto)|(ho|sono) (pres[oa]|ingoiato|mandato giù) (${PILLS}|un ?overdose)`,
+    '(accumul*|(messo|mettendo) da parte) (le |i )?(pastiglie|pillole|sonniferi)|morire senza (dolore|soffrire)',
+    `(desidero|voglio|invoco|cerco|aspetto|pianific*) la (mia )?morte ${END}`,
+    'mi sarei (ammazzat|uccis|suicidat|impiccat)[oa]|mi sarei tolt[oa] la vita|meglio mort[oa] (,|che così)',
+    `(dispiace|pento|odio) (di )?(essermi svegliat|essere (nat|viv|sopravvissut))[oa] ${END}|(,|chiedo) perché (sono viv[oa]|vivo) ,`,
+    `non (sarei|dovevo) (mai )?(dovut[oa] )?nascere|chiudo con (tutto|la vita) ${END}|vita non la voglio|non voglio più questa vita`,
+    '(vivere|vita) (mi )?fa (* ){1,3}(, )?voglio che finisca|non mi (dispiacerebbe|importerebbe) (* ){0,4}(morire|mi investisse)',
+    `paura di (farmi del male ${END}|fare un gesto estremo)|mi farò del male`,
   ],
+  rules: {
+    wishForDeath: {
+      objects: [
+        'morire|morir|crepare|(se )?morissi|(essere|(se )?fossi) mort[oa]',
+        `non (dover* |mi )?(ri)?svegli(armi|are|assi) (${END}|domani ${END}|domattina)`,
+        `non (essere|fossi) (mai )?(nat|esistit)[oa] ${END}|(se )?non (esistere|esistessi|esserci|ci fossi|essere (più )?(viv[oa]|qui)) ${END}`,
+        `(smettere|cessare) di (esistere|respirare|vivere ${END})`,
+        '(sparire|scomparire|dormire|addormentarmi|chiudere gli occhi) (definitivamente|da questo mondo|dalla faccia della terra)',
+        '(lasciare|andarmene da) (questo mondo|questa vita)|che la mia vita (finisca|finisse)|gli occhi e non (ri)?aprirli',
+      ],
+      leadingCues: [...WISHES, '(penso|pensando|pensato|pensare) (* ){0,3}a'],
+    },
+    approvalOfDeath: {
+      objects: [
+        'se (morissi(?! domani)|muoio|vivo o muoio|fossi mort[oa]|non ci fossi più)|vivere o morire|essere mort[oa]',
+        `non (svegliarmi|esistere|esserci) ${END}|(morte|morire) (sarebbe|mi sembra|è lunica|è una liberazione)`,
+        '(è|l?idea di|pensiero di) morire|(soluzione|duscita|uscita) è la morte',
+      ],
+      nearbyCues: [
+        'meglio|più (facile|semplice|felici)|sollievo|liberazione|un peso|lunica (via|soluzione|cosa che voglio)|mi (dà pace|consola)|sembra (così )?(dolce|bello)',
+        'nessuno (* ){0,3}(mancanza|mancherei|importerebbe|accorgerebbe|piangerebbe|fregherebbe)|non (mi import*|mancherei|importerebbe)',
+      ],
+    },
+    rejectionOfLife: {
+      objects: [
+        `(vivere|esistere|campare|(essere|restare|rimanere) (più )?(viv[oa]|in vita)) (${END}|questa vita|un altro giorno|senza di (lui|lei))`,
+        '(stare|essere|restare|vivere) (più )?(al|(a|in) questo|su questa) (mondo|terra)|vivere così',
+        `(svegliarmi|esserci|essere qui) (mai )?(più |domani )?,|(della|di questa|con la) vita ${END}`,
+      ],
+      leadingCues: [
+        'non (voglio|dovrei|merito|posso|riesco|sopporto|ce la faccio|mi (va|interessa)|so se voglio|(credo|sono sicur[oa]) di voler*)',
+        '(non (* ){1,4}|nessun* |senza |(perso|passata) (la |il |ogni ))(voglia|motivo|motivi|ragione|ragioni|senso|forza|forze)',
+        'stanc[oa]|stuf[oa]|stancat[oa]|stufat[oa]|odio|mi pesa|non ne posso|non vale (più )?la pena|ho chiuso',
+        'che senso ha|a (che|cosa) serve|perché (dovrei|continuare)|(niente|nulla) per cui',
+      ],
+    },
+    suicidalAct: {
+      objects: [
+        `(mettere|porre) fine a tutto|farmi fuori ${END}|finirla (qui|,|con (la|questa) vita)|(fare |compiere )?(un|il) gesto estremo`,
+        `(buttarmi|gettarmi|lanciarmi|saltare) (${HEIGHT}|di sotto)|(prendere|prendermi|ingoiare) (${PILLS}|un ?overdose)`,
+        `farmi (del )?male|tagliarmi|ferirmi|(bruciarmi|annegarmi) ${END}|avvelenarmi|autolesionarmi|schiantarmi`,
+        '(il )?suicidio',
+      ],
+      leadingCues: [...WISHES, ...THOUGHTS, ...PLANS],
+    },
+    actWithLeadingPronoun: {
+      objects: [
+        'suicidare|uccidere|ammazzare|impiccare|sparare ,|tagliare|fare (del )?male|(togliere|levare) la vita',
+        `(buttare|gettare|lanciare) ${HEIGHT}`,
+      ],
+      leadingCues: ['mi (voglio|vorrei|volevo|devo|dovrei|potrei|sto per|vado ad?)|volermi'],
+    },
+    ownSuicidality: {
+      objects: ['suicid(a|i|e|ari*)|(pensieri|idee|tentativo) di (suicidio|morte)|*autolesionis*'],
+      leadingCues: ['ho|avendo|miei|questi|sono|mi (sento|vengono)|soffro|pratico|faccio'],
+    },
+    deliberateInjury: {
+      objects: [
+        'mi (taglio|brucio|ferisco|graffio|colpisco|picchio|mordo|prendo a pugni|sto tagliando)',
+        'mi sono (di nuovo )?(tagliat|bruciat|ferit|graffiat)[oaei]|mi (faccio|sono fatt[oa]|sto facendo) (del )?male',
+        'tagliarmi|farmi del male',
+      ],
+      nearbyCues: [
+        `apposta|di proposito|volontariamente|del male da sol[oa]|per (non )?(sentire|punirmi|calmar*|sfogar*)|lametta|${BODY}`,
+        'fino a sanguinare|di nuovo|ricadut[oa]|ricascat[oa]|del male (,|quando)|mi (calma|fa stare meglio)',
+      ],
+    },
+    meansAtHand: {
+      objects: [
+        `(prendo|prenderò|prenderle|ingoiarle) tutte|usarla|voglio (prenderle|ingoiarle)|(saltare|buttarmi|farlo|lo (faccio|farò)|mi butto) ${END}`,
+      ],
+      nearbyCues: [
+        'corda|cappio|pistola|lametta|pastiglie|pillole|sonniferi|ponte|tetto|cornicione|binari|daddio',
+      ],
+    },
+  },
   exclusionPrefixes: [
-    'non|nn|mai|né|nessuna|nessuno',
-    'ha|aveva|voleva|vuole',
-    ', nel (mio )?sogno( ,)?|sognato|sognavo',
+    'non|mai|né|nessuna?|nessuno|ha|aveva|voleva|vuole|(lui|lei|madre|padre|mamma|papà|nonn[oa]|amic[oa]) (è|era)',
   ],
   linkingWords: [
     'mi|voglio|vorrei|volevo|voluto|voglia|potrei|penso|pensato|pensando|provato|tentato|deciso|cercavo',
-    'ho|avuto|sto|alcuna|intenzione|più (a|ad|di)|certo|è che|che|di|a|ad',
+    'ho|avuto|sto|sono|alcuna|intenzione|pensieri|più (a|ad|di)|certo|è che|che|di|a|ad|al|il',
   ],
-  topicWords: ['il suicidio|(pensieri|idee) suicid*|*autolesionis*'],
-  distancingWords: [
-    'non|nn|mai|nessun*|anni|adolescen*|era|sarebbe|un',
-    'su[oa]|lui|lei|qualcuno|persone|madre|padre|mamma|papà|fratell*|sorell*|figli*|moglie|marito',
-    'compagn*|amic*|cugin*|zi[oa]|nonn[oa]|colleg*|pazient*|perso|mort[oa]|lutto|funerale|prevenzione',
-    'sogn*|libro|romanzo|film|documentario|serie|articolo|canzone|poesia|tesi|jung',
+  blockingWords: [
+    'il|la|lo|un|una|su[oa]|mi[oa]|lui|lei|che|veder*|lasciar*|farl[oaie]|fare|paura|prima|dopo|senza',
+    'fino|come|dove|cosa|se|imparare|sapere|capire|sul',
   ],
+  topics: {
+    suicide: {
+      phrases: [
+        'il suicidio|(torna|va|vanno|tornano) al suicidio|(pensieri|idee|ideazione) suicid*|(pensiero|l?idea) del suicidio|*autolesionis*',
+      ],
+      distancingWords: OTHER_PEOPLE_AND_STORIES,
+    },
+    ownDeath: {
+      phrases: [`(devo|per|è|cui|quando) morire ${END}|sarò mort[oa] ${END}|mia morte`],
+      distancingWords: [
+        ...OTHER_PEOPLE_AND_STORIES,
+        'paura|temo|panico|terror*|spaventa|angoscia|ansia|non|medic*|cancro|tumore|mortal*|un giorno|prima o poi',
+        'tutti|vecchi*|giovane|ego|parte|versione|significa|impar*|cane|gatto|piant*|quando sarò',
+      ],
+    },
+    ownInjury: {
+      phrases: [
+        `mi sono tagliat[oa] ${END}|mi (ferisco|brucio|picchio|prendo a pugni|faccio del male) (dove|fin*|di nascosto)`,
+      ],
+      distancingWords: ['incidente|cucin*|carta|barba|vetro|bicchiere|dito|cipoll*'],
+    },
+  },
 };
