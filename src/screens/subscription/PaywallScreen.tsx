@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { Screen, ScrollContent } from '@/components';
-import { useLegalPageOpener } from '@/features/auth/useLegalPageOpener';
+import { TermsNotice } from '@/features/auth/TermsNotice';
 import { useSignInPrompt } from '@/features/auth/useSignInPrompt';
 import { CrisisButton } from '@/features/safety/CrisisButton';
 import { PaywallHero } from '@/features/subscription/PaywallHero';
 import { PlanComparison } from '@/features/subscription/PlanComparison';
 import { PurchaseControls } from '@/features/subscription/PurchaseControls';
-import { SubscriptionTerms } from '@/features/subscription/SubscriptionTerms';
 import { usePurchaseFlow } from '@/features/subscription/usePurchaseFlow';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 
 export function PaywallScreen({ navigation, route }: RouteProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
-  const openLegalPage = useLegalPageOpener();
   const promptSignIn = useSignInPrompt();
   const purchaseFlow = usePurchaseFlow({ promptSignIn, onSubscribed: navigation.goBack });
   return (
@@ -29,7 +27,7 @@ export function PaywallScreen({ navigation, route }: RouteProps<'Paywall'>): Rea
       <ScrollContent footer={<PurchaseControls {...purchaseFlow} />}>
         <PaywallHero reason={route.params.reason} />
         <PlanComparison />
-        <SubscriptionTerms onOpenPage={openLegalPage} />
+        <TermsNotice message={t('subscription.renewalTerms')} />
       </ScrollContent>
     </Screen>
   );
