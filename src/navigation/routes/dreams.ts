@@ -13,8 +13,8 @@ export interface Tag {
 export type DreamRoutes = {
   /** `shouldAddAssociation` focuses a new association instead of the narrative. */
   DreamEditor: { dreamId: string; shouldAddAssociation?: boolean } | undefined;
-  /** `section` is scrolled into view. */
-  DreamDetail: { dreamId: string; section?: DreamSection };
+  /** Opens at `section`, and within it at `sectionFraction` (0 to 1) of its height. */
+  DreamDetail: { dreamId: string; section?: DreamSection; sectionFraction?: number };
   Patterns: undefined;
   TagHistory: { tag: Tag; period: PatternPeriod };
 };

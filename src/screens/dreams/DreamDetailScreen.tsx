@@ -8,7 +8,7 @@ import type { RouteProps } from '@/navigation/routes';
 import { useDreamQuery } from '@/queries/dreams';
 
 export function DreamDetailScreen({ navigation, route }: RouteProps<'DreamDetail'>): ReactNode {
-  const { dreamId, section } = route.params;
+  const { dreamId, section, sectionFraction } = route.params;
   const { t } = useTranslation();
   const query = useDreamQuery(dreamId);
   const editButton = (
@@ -32,7 +32,12 @@ export function DreamDetailScreen({ navigation, route }: RouteProps<'DreamDetail
               <DeleteDreamRow dreamId={dreamId} />
             </ScrollContent>
           ) : (
-            <DreamDetail key={dreamId} dream={dream} initialSection={section} />
+            <DreamDetail
+              key={dreamId}
+              dream={dream}
+              initialSection={section}
+              sectionFraction={sectionFraction}
+            />
           )
         }
       </QueryBoundary>

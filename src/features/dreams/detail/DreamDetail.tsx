@@ -26,11 +26,16 @@ const SECTIONS = [
 interface DreamDetailProps {
   dream: Dream;
   initialSection?: DreamSection;
+  sectionFraction?: number;
 }
 
-export function DreamDetail({ dream, initialSection }: DreamDetailProps): ReactNode {
+export function DreamDetail({
+  dream,
+  initialSection,
+  sectionFraction,
+}: DreamDetailProps): ReactNode {
   const { t } = useTranslation();
-  const [scrollRef, { onGroupLayout, onTargetLayout }] = useScrollToTarget();
+  const [scrollRef, { onGroupLayout, onTargetLayout }] = useScrollToTarget(sectionFraction);
   const startConversation = useDreamConversation(dream);
   const composeMemoryItem = useMemoryItemComposer();
   return (
