@@ -26,6 +26,7 @@ export { Illustration } from './graphics/Illustration';
 export { PersonaEmblem } from './graphics/PersonaEmblem';
 export { Card } from './layout/Card';
 export { TAB_BAR_HEIGHT, TAB_BAR_MARGIN, useScrollContentStyle } from './layout/contentInset';
+export { FormHeading } from './layout/FormHeading';
 export { PagedList } from './layout/PagedList';
 export { RowGroup } from './layout/RowGroup';
 export { Screen } from './layout/Screen';
