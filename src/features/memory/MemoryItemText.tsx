@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { MarkdownText, ThemedText } from '@/components';
+import { InlineLink } from '@/components/controls/InlineLink';
 import { useTranslation } from '@/i18n';
 import type { MemoryItem, Stored } from '@/types/entities';
 import { countCodePoints, truncateText } from '@/utils/codePoints';
-
-import { InlineLink } from './InlineLink';
 
 const MAX_HEADLINE_LENGTH = 120;
 const MAX_COLLAPSED_LENGTH = 200;

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ThemedText } from '@/components';
+import { InlineLink } from '@/components/controls/InlineLink';
 import { useTranslation } from '@/i18n';
 import type { MemoryItem } from '@/types/entities';
-
-import { InlineLink } from './InlineLink';
 
 const SOURCE_ICONS = {
   conversation: 'message-circle',

@@ -6,7 +6,7 @@ import { useUpdateUserSettingsMutation } from '@/queries/userSettings';
 import { getUserSettings } from '@/storage/userRepository';
 import type { MemoryItem } from '@/types/entities';
 
-import { MemoryItemSheet } from './MemoryItemSheet';
+import { MemoryItemSheet } from './editor/MemoryItemSheet';
 
 type MemorySource = Pick<MemoryItem, 'text' | 'sourceType' | 'sourceId'>;
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { EmptyState, IconButton, PagedList, TabScreen } from '@/components';
 import type { ButtonAction } from '@/components/controls/Button';
-import { RecurringWordsCard } from '@/features/associationTest/RecurringWordsCard';
-import { SessionCard } from '@/features/associationTest/SessionCard';
+import { RecurringWordsCard } from '@/features/associationTest/history/RecurringWordsCard';
+import { SessionCard } from '@/features/associationTest/history/SessionCard';
 import { useTranslation } from '@/i18n';
 import { useSessionSummariesQuery, useUnfinishedSessionQuery } from '@/queries/associationSessions';
 

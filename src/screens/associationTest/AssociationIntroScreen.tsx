@@ -11,7 +11,7 @@ import {
   ThemedText,
   useToasts,
 } from '@/components';
-import { useStartSessionMutation } from '@/features/associationTest/sessionMutations';
+import { useStartSessionMutation } from '@/features/associationTest/session/sessionMutations';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { spacing } from '@/theme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconButton, QueryBoundary, Screen } from '@/components';
-import { SessionResult } from '@/features/associationTest/SessionResult';
+import { SessionResult } from '@/features/associationTest/result/SessionResult';
 import { useSessionDeletion } from '@/features/associationTest/useSessionDeletion';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState, QueryBoundary, Screen } from '@/components';
 import { WORD_LISTS } from '@/data/wordLists';
-import { WordSequence } from '@/features/associationTest/WordSequence';
+import { WordSequence } from '@/features/associationTest/session/WordSequence';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { useSessionDetailsQuery } from '@/queries/associationSessions';

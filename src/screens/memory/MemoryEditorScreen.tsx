@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card, IconButton, QueryBoundary, Screen, ScrollContent } from '@/components';
-import { MemoryEditorForm } from '@/features/memory/MemoryEditorForm';
+import { MemoryEditorForm } from '@/features/memory/editor/MemoryEditorForm';
 import { MemoryGate } from '@/features/memory/MemoryGate';
 import { MemoryItemText } from '@/features/memory/MemoryItemText';
 import { useMemoryItemDeletion } from '@/features/memory/useMemoryItemDeletion';

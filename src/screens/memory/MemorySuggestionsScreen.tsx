@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, Screen, ScrollContent } from '@/components';
 import { MemoryGate } from '@/features/memory/MemoryGate';
-import { SuggestionList } from '@/features/memory/SuggestionList';
+import { SuggestionList } from '@/features/memory/suggestions/SuggestionList';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { EmptyState, IconButton, QueryBoundary, ScrollContent, TabScreen } from '@/components';
-import { MemorySections } from '@/features/memory/MemorySections';
+import { MemorySections } from '@/features/memory/list/MemorySections';
+import { useMemoryOverviewQuery } from '@/features/memory/list/useMemoryOverviewQuery';
 import { MemoryToggle } from '@/features/memory/MemoryToggle';
-import { useMemoryOverviewQuery } from '@/features/memory/useMemoryOverviewQuery';
 import { useTranslation } from '@/i18n';
 import { useUserSettingsQuery } from '@/queries/userSettings';
 

@@ -100,7 +100,7 @@ it('does not restore a discarded draft', async () => {
   } as const;
   await renderReflection([THEME], { journal: { drafts: [draft] } });
   await pressButton('Edit: Saying yes');
-  await pressButton('Discard draft');
+  await pressButton('Discard');
   await pressButton('Discard');
   await screen.findByDisplayValue('Saying yes');
 

@@ -9,11 +9,11 @@ import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 import type { MemoryItem, Stored } from '@/types/entities';
 
-import { ItemActionButton } from './ItemActionButton';
-import { MemoryItemText } from './MemoryItemText';
-import { ReportButton } from './ReportButton';
-import { SourceLink } from './SourceLink';
-import { useMemoryItemDeletion } from './useMemoryItemDeletion';
+import { ItemActionButton } from '../ItemActionButton';
+import { MemoryItemText } from '../MemoryItemText';
+import { ReportButton } from '../ReportButton';
+import { SourceLink } from '../SourceLink';
+import { useMemoryItemDeletion } from '../useMemoryItemDeletion';
 
 interface MemoryItemCardProps {
   item: Stored<MemoryItem>;

@@ -9,7 +9,7 @@ import {
 import type { Locale } from '@/types/api';
 import { getCurrentInstant } from '@/utils/dates';
 
-import { loadSelectedMemoryItems, loadSharedMemoryItems } from './loadSharedMemoryItems';
+import { loadSelectedMemoryItems, loadSharedMemoryItems } from '../loadSharedMemoryItems';
 
 /** A generated narrative that the user has not accepted yet. */
 export interface NarrativeProposal {

@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 import type { MemoryItem } from '@/types/entities';
 
-import type { MemoryKind } from './memoryKinds';
+import type { MemoryKind } from '../memoryKinds';
 
 type MemorySectionFooterProps = PropsWithChildren<{
   kind: MemoryKind;

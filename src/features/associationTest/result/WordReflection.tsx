@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ThemedText } from '@/components';
-import { InlineLink } from '@/features/memory/InlineLink';
+import { InlineLink } from '@/components/controls/InlineLink';
 import { useMemoryItemComposer } from '@/features/memory/useMemoryItemComposer';
 import { useTranslation } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
 import type { AssociationItem } from '@/types/entities';
 
 import { NoteEditor } from './NoteEditor';
-import { describeFlaggedItem } from './resultTexts';
+import { describeFlaggedItem } from '../resultTexts';
 
 interface WordReflectionProps {
   item: AssociationItem;

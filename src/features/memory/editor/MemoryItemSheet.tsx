@@ -9,9 +9,9 @@ import type { NewMemoryItem } from '@/queries/memoryItems';
 import { countCodePoints, truncateText } from '@/utils/codePoints';
 
 import { MemoryItemFields, type MemoryItemValues } from './MemoryItemFields';
-import { MAX_TEXT_LENGTHS } from './memoryKinds';
-import { useCreateMemoryItem } from './useCreateMemoryItem';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { MAX_TEXT_LENGTHS } from '../memoryKinds';
+import { useCreateMemoryItem } from '../useCreateMemoryItem';
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
 
 interface MemoryItemSheetProps {
   item: NewMemoryItem;

@@ -6,8 +6,8 @@ import { useTranslation } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 import type { AssociationItem } from '@/types/entities';
 
-import type { FlagCategory } from './getFlagCategory';
-import { formatLatency } from './resultTexts';
+import type { FlagCategory } from '../getFlagCategory';
+import { formatLatency } from '../resultTexts';
 import { WordReflection } from './WordReflection';
 
 interface FlaggedWordCardProps {

@@ -9,7 +9,7 @@ import { useRefreshAccountMutation } from '@/queries/account';
 import type { NewMemoryItem } from '@/queries/memoryItems';
 import { listChatHistory } from '@/storage/messageRepository';
 
-import { loadSharedMemoryItems } from './loadSharedMemoryItems';
+import { loadSharedMemoryItems } from '../loadSharedMemoryItems';
 
 const MAX_MESSAGE_COUNT = 40;
 

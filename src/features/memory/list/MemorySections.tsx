@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
 import { useScrollContentStyle } from '@/components';
+import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useTranslation } from '@/i18n';
 import { useMemoryItemsQuery } from '@/queries/memoryItems';
 
 import { MemoryItemCard } from './MemoryItemCard';
-import { KIND_ICONS, MEMORY_KINDS } from './memoryKinds';
+import { KIND_ICONS, MEMORY_KINDS } from '../memoryKinds';
 import { MemorySectionFooter } from './MemorySectionFooter';
-import { MemoryToggle } from './MemoryToggle';
-import { NarrativeOffer } from './NarrativeOffer';
-import { SectionHeading } from './SectionHeading';
+import { MemoryToggle } from '../MemoryToggle';
 import type { MemoryOverview } from './useMemoryOverviewQuery';
+import { NarrativeOffer } from '../narrative/NarrativeOffer';
 
 // Enough for the first page of each section, with its header and footer.
 const INITIAL_CELL_COUNT = 17;

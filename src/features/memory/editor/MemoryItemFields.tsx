@@ -8,7 +8,7 @@ import { useCurrentNarrativeQuery } from '@/queries/memoryItems';
 import type { MemoryItem } from '@/types/entities';
 import { countCodePoints } from '@/utils/codePoints';
 
-import { MAX_TEXT_LENGTHS, MEMORY_KINDS } from './memoryKinds';
+import { MAX_TEXT_LENGTHS, MEMORY_KINDS } from '../memoryKinds';
 
 export type MemoryItemValues = Pick<MemoryItem, 'kind' | 'text'>;
 

@@ -4,7 +4,7 @@ import { NEW_OWNER_ID } from '@/storage/draftRepository';
 import type { DraftKey, MemoryItem } from '@/types/entities';
 
 import type { MemoryItemValues } from './MemoryItemFields';
-import { MEMORY_KINDS } from './memoryKinds';
+import { MEMORY_KINDS } from '../memoryKinds';
 
 export function getDraftKey(item: MemoryItem | undefined): DraftKey {
   return { kind: 'memoryItem', ownerId: item?.id ?? NEW_OWNER_ID };

@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n';
 import { useCurrentNarrativeQuery } from '@/queries/memoryItems';
 import { spacing, useTheme } from '@/theme';
 
-import { ReportButton } from './ReportButton';
+import { ReportButton } from '../ReportButton';
 
 interface NarrativeProposalCardProps {
   text: string;

@@ -20,8 +20,8 @@ import type { Transaction } from '@/storage/JournalDatabase';
 import type { AssociationItem } from '@/types/entities';
 import { getCurrentInstant } from '@/utils/dates';
 
-import { flagAssociationItems } from './flagAssociationItems';
-import { selectWordListVersion } from './selectWordListVersion';
+import { flagAssociationItems } from '../flagAssociationItems';
+import { selectWordListVersion } from '../selectWordListVersion';
 
 const LAST_INDEX = WORDS_PER_LIST - 1;
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { TargetLayoutHandlers } from '@/hooks/useScrollToTarget';
 import type { AssociationItem, Stored } from '@/types/entities';
-
-import type { TargetLayoutHandlers } from './useScrollToTarget';
 
 interface ItemGroupProps extends TargetLayoutHandlers {
   items: Stored<AssociationItem>[];

@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 import type { AssociationItem, Stored } from '@/types/entities';
 
-import { formatLatency } from './resultTexts';
+import { formatLatency } from '../resultTexts';
 
 interface AnswerRowProps {
   item: Stored<AssociationItem>;

@@ -9,8 +9,8 @@ import { useTranslation } from '@/i18n';
 import { useSessionDetailsQuery, type SessionSummary } from '@/queries/associationSessions';
 import { spacing } from '@/theme';
 
-import { formatSessionTitle } from './resultTexts';
-import { useSessionDeletion } from './useSessionDeletion';
+import { formatSessionTitle } from '../resultTexts';
+import { useSessionDeletion } from '../useSessionDeletion';
 
 export const SessionCard = memo(function SessionCard({
   session,

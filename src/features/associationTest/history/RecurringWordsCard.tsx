@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Chip, ErrorState, ThemedText } from '@/components';
-import { InlineLink } from '@/features/memory/InlineLink';
+import { InlineLink } from '@/components/controls/InlineLink';
 import { useTranslation } from '@/i18n';
 import { useRecurringWordsQuery } from '@/queries/associationSessions';
 import { spacing, useTheme } from '@/theme';

@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { QueryBoundary, ScrollContent } from '@/components';
-import { SectionHeading } from '@/features/memory/SectionHeading';
+import { ConversationLinks, QueryBoundary, ScrollContent } from '@/components';
+import { SectionHeading } from '@/components/layout/SectionHeading';
+import { useScrollToTarget } from '@/hooks/useScrollToTarget';
 import { useTranslation } from '@/i18n';
 import { useNoteDraftsQuery, type SessionDetails } from '@/queries/associationSessions';
 import { spacing } from '@/theme';
 
 import { AnswerRow } from './AnswerRow';
 import { FlaggedWordCard } from './FlaggedWordCard';
-import { getFlagCategory } from './getFlagCategory';
+import { getFlagCategory } from '../getFlagCategory';
 import { ItemGroup } from './ItemGroup';
 import { LatencyChart } from './LatencyChart';
-import { computeLatencyStatistics } from './latencyStatistics';
+import { computeLatencyStatistics } from '../latencyStatistics';
 import { ResultHeader } from './ResultHeader';
-import { SessionConversations } from './SessionConversations';
-import { useScrollToTarget } from './useScrollToTarget';
 
 interface SessionResultProps {
   session: SessionDetails;
@@ -58,7 +57,10 @@ export function SessionResult({ session, targetItemId }: SessionResultProps): Re
               />
             </>
           )}
-          <SessionConversations sessionId={session.id} />
+          <ConversationLinks
+            sourceId={session.id}
+            heading={t('associationTest.result.conversationsTitle')}
+          />
           <SectionHeading icon="list" title={t('associationTest.result.answersTitle')} />
           <ItemGroup
             {...layoutHandlers}

@@ -8,8 +8,8 @@ import {
   type MemoryKindSummary,
 } from '@/storage/memoryItemRepository';
 
-import { getNarrativeStatus, type NarrativeStatus } from './getNarrativeStatus';
-import { loadSelectedMemoryItems } from './loadSharedMemoryItems';
+import { loadSelectedMemoryItems } from '../loadSharedMemoryItems';
+import { getNarrativeStatus, type NarrativeStatus } from '../narrative/getNarrativeStatus';
 
 export interface MemoryOverview {
   kindSummaries: MemoryKindSummary[];

@@ -9,8 +9,7 @@ import type { MemoryItem } from '@/types/entities';
 
 import { getDraftKey, parseDraft, serializeDraft } from './memoryItemDraft';
 import type { MemoryItemValues } from './MemoryItemFields';
-import { useCreateMemoryItem } from './useCreateMemoryItem';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useCreateMemoryItem } from '../useCreateMemoryItem';
 
 export interface MemoryEditorOptions {
   /** Undefined for a new item. */
@@ -24,12 +23,11 @@ interface MemoryEditor {
   isSaving: boolean;
   hasRestoredDraft: boolean;
   saveItem: () => Promise<void>;
-  discardDraft: () => Promise<void>;
+  discardDraft: () => void;
 }
 
 export function useMemoryEditor({ item, draftBody, onSaved }: MemoryEditorOptions): MemoryEditor {
   const { showError } = useToasts();
-  const confirmDiscard = useDiscardConfirmation();
   const createItem = useCreateMemoryItem();
   const { mutateAsync: updateItem } = useUpdateMemoryItemMutation();
   const draftKey = getDraftKey(item);
@@ -82,11 +80,9 @@ export function useMemoryEditor({ item, draftBody, onSaved }: MemoryEditorOption
     }
   }
 
-  async function discardDraft(): Promise<void> {
-    if (await confirmDiscard()) {
-      reset(storedValues);
-      setHasRestoredDraft(false);
-    }
+  function discardDraft(): void {
+    reset(storedValues);
+    setHasRestoredDraft(false);
   }
 
   return {

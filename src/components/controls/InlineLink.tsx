@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components';
-import type { ButtonAction } from '@/components/controls/Button';
+import { Button, type ButtonAction } from './Button';
 
 /** A text button that lines up with the text above it. */
 export function InlineLink(props: ButtonAction & { accessibilityLabel?: string }): ReactNode {

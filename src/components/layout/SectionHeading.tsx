@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ThemedText, type IconName } from '@/components';
 import { spacing, useTheme } from '@/theme';
+
+import { Icon, type IconName } from '../graphics/Icon';
+import { ThemedText } from '../ThemedText';
 
 interface SectionHeadingProps {
   icon: IconName;

@@ -8,7 +8,7 @@ import { useTranslation } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
 import type { AssociationItem } from '@/types/entities';
 
-import { formatLatency } from './resultTexts';
+import { formatLatency } from '../resultTexts';
 
 const CHART_HEIGHT = 132;
 const SCALE_MARGIN_RATIO = 1.05;

@@ -7,7 +7,7 @@ import { useDiscardConfirmation } from '@/features/memory/useDiscardConfirmation
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { SessionDetails } from '@/queries/associationSessions';
 
-import { isEmptyResponse } from './latencyStatistics';
+import { isEmptyResponse } from '../latencyStatistics';
 import { useSaveAnswerMutation } from './sessionMutations';
 import { useWordTimer } from './useWordTimer';
 

@@ -8,7 +8,7 @@ import type { RouteProps } from '@/navigation/routes';
 import type { SessionDetails } from '@/queries/associationSessions';
 import { spacing } from '@/theme';
 
-import { formatSessionTitle } from './resultTexts';
+import { formatSessionTitle } from '../resultTexts';
 
 export function ResultHeader({ session }: { session: SessionDetails }): ReactNode {
   const { t, formatDate } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Button, Notice, QueryBoundary, ScrollContent } from '@/components';
+import { Button, Notice, QueryBoundary, RestoredDraftNotice, ScrollContent } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useInitialDraftQuery } from '@/queries/drafts';
 
 import { getDraftKey } from './memoryItemDraft';
 import { MemoryItemFields } from './MemoryItemFields';
-import { SourceLink } from './SourceLink';
+import { SourceLink } from '../SourceLink';
 import { useMemoryEditor, type MemoryEditorOptions } from './useMemoryEditor';
 
 export function MemoryEditorForm(props: Omit<MemoryEditorOptions, 'draftBody'>): ReactNode {
@@ -25,16 +25,7 @@ function LoadedForm(options: MemoryEditorOptions): ReactNode {
     <ScrollContent
       footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveItem} />}
     >
-      {hasRestoredDraft && (
-        <Notice icon="edit-3" message={t('memory.form.draftRestored')}>
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('memory.form.discardDraft')}
-            onPress={discardDraft}
-          />
-        </Notice>
-      )}
+      {hasRestoredDraft && <RestoredDraftNotice onDiscard={discardDraft} />}
       {item?.isWithheld && <Notice icon="eye-off" message={t('memory.item.withheld')} />}
       <MemoryItemFields control={control} memoryItemId={item?.id} autoFocus={!item} />
       {item && <SourceLink item={item} />}

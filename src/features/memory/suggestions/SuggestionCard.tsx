@@ -8,11 +8,11 @@ import { useTranslation } from '@/i18n';
 import type { NewMemoryItem } from '@/queries/memoryItems';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 
-import { ItemActionButton } from './ItemActionButton';
-import { MemoryItemSheet } from './MemoryItemSheet';
-import { KIND_ICONS } from './memoryKinds';
-import { ReportButton } from './ReportButton';
-import { useCreateMemoryItem } from './useCreateMemoryItem';
+import { MemoryItemSheet } from '../editor/MemoryItemSheet';
+import { ItemActionButton } from '../ItemActionButton';
+import { KIND_ICONS } from '../memoryKinds';
+import { ReportButton } from '../ReportButton';
+import { useCreateMemoryItem } from '../useCreateMemoryItem';
 
 interface SuggestionCardProps {
   candidate: NewMemoryItem;
