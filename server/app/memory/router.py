@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from app.auth.dependencies import CurrentAccount
 from app.context import Context
@@ -27,6 +27,6 @@ async def suggest_memory_items(
     "/narrative", responses=describe_errors(NarrativeLimitReachedError, FairUseLimitReachedError)
 )
 async def create_narrative(
-    context: Context, account: CurrentAccount, body: NarrativeRequest
+    request: Request, context: Context, account: CurrentAccount, body: NarrativeRequest
 ) -> NarrativeResponse:
-    return await service.create_narrative(context, account, body)
+    return await service.create_narrative(context, account, body, request.receive)

@@ -1,6 +1,9 @@
-"""Proposes memory items. The app stores them only after the user accepts them."""
+"""Proposes memory items. The app adds them to memory only after the user accepts them."""
+
+from starlette.types import Receive
 
 from app.accounts.models import Account
+from app.chat.cancellation import run_until_disconnect
 from app.context import AppContext
 from app.llm.client import generate_output
 from app.memory.prompt import build_narrative_prompt, build_suggestions_prompt
@@ -29,10 +32,14 @@ async def suggest_memory_items(
 
 
 async def create_narrative(
-    context: AppContext, account: Account, request: NarrativeRequest
+    context: AppContext, account: Account, request: NarrativeRequest, receive: Receive
 ) -> NarrativeResponse:
     entitlement = (await resolve_entitlement(context, account)).entitlement
     prompt = build_narrative_prompt(request)
     async with reserve_usage(context, account, get_narrative_quota(entitlement)):
-        output = await generate_output(context.model_http_client, context.settings, prompt)
+        # A disconnect raises inside the reservation and is refunded. The client has received no
+        # part of the narrative, and a free account would otherwise wait a week for another.
+        output = await run_until_disconnect(
+            receive, generate_output(context.model_http_client, context.settings, prompt)
+        )
     return NarrativeResponse(narrative=output.narrative)

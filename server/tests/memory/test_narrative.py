@@ -1,6 +1,10 @@
+import asyncio
+
+import httpx
 import pytest
 
 from app.usage.plans import NARRATIVES_PER_DAY
+from dev.http_server import serve_app
 from tests.support.ai_requests import get_error, get_model_input, post_request
 from tests.support.usage import get_usage
 
@@ -59,6 +63,23 @@ async def test_failed_narrative_stays_available(client, create_account):
     account = await create_account()
 
     await post_request(client, account, PATH, text="#fail")
+
+    assert (await get_usage(client, account))["narrativeAvailableAt"] is None
+
+
+async def test_narrative_stays_available_after_a_client_disconnect(
+    app, client, create_account, model_provider
+):
+    account = await create_account()
+    async with (
+        serve_app(app) as api_url,
+        httpx.AsyncClient(base_url=api_url, trust_env=False) as socket_client,
+    ):
+        request = asyncio.create_task(post_request(socket_client, account, PATH, text="#stall"))
+        await model_provider.stall_started.wait()
+
+        request.cancel()
+        await asyncio.wait_for(model_provider.stall_cancelled.wait(), timeout=10)
 
     assert (await get_usage(client, account))["narrativeAvailableAt"] is None
 
