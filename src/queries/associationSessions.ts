@@ -21,7 +21,6 @@ import {
   listAssociationSessions,
 } from '@/storage/associationSessionRepository';
 import { deleteDraft, getDraft } from '@/storage/draftRepository';
-import type { Transaction } from '@/storage/JournalDatabase';
 import type { AssociationItem, AssociationSession, Stored } from '@/types/entities';
 
 import { useDatabaseQuery, usePagedDatabaseQuery } from './databaseQueries';
@@ -37,13 +36,6 @@ export interface SessionSummary extends AssociationSession {
 
 export interface SessionDetails extends AssociationSession {
   items: Stored<AssociationItem>[];
-}
-
-async function loadSessionDetails(
-  transaction: Transaction,
-  session: AssociationSession | null,
-): Promise<SessionDetails | null> {
-  return session && { ...session, items: await listAssociationItems(transaction, session.id) };
 }
 
 export function useSessionSummariesQuery(): UseInfiniteQueryResult<SessionSummary[]> {
@@ -63,14 +55,16 @@ export function useSessionSummariesQuery(): UseInfiniteQueryResult<SessionSummar
 }
 
 export function useSessionDetailsQuery(id: string): UseQueryResult<SessionDetails | null> {
-  return useDatabaseQuery([...SESSION_DETAILS_KEY, id], async (transaction) =>
-    loadSessionDetails(transaction, await getAssociationSession(transaction, id)),
-  );
+  return useDatabaseQuery([...SESSION_DETAILS_KEY, id], async (transaction) => {
+    const session = await getAssociationSession(transaction, id);
+    return session && { ...session, items: await listAssociationItems(transaction, id) };
+  });
 }
 
-export function useUnfinishedSessionQuery(): UseQueryResult<SessionDetails | null> {
-  return useDatabaseQuery([...SESSION_DETAILS_KEY, 'unfinished'], async (transaction) =>
-    loadSessionDetails(transaction, await getUnfinishedAssociationSession(transaction)),
+export function useUnfinishedSessionQuery(): UseQueryResult<AssociationSession | null> {
+  return useDatabaseQuery(
+    [...ASSOCIATION_SESSIONS_KEY, 'unfinished'],
+    getUnfinishedAssociationSession,
   );
 }
 
