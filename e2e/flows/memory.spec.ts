@@ -36,11 +36,18 @@ test('sends only the accepted suggestion that was not deleted', async ({ app, pa
   expect((await getProviderRequests(message))[0]).not.toContain(DELETED_THEME);
 });
 
-test('keeps an accepted narrative across a reload', async ({ app, page, t }) => {
+test('keeps a narrative across reloads, before and after it is accepted', async ({
+  app,
+  page,
+  t,
+}) => {
   await app.openSignedInApp({ journal: { memoryItems: [buildMemoryItem()] } });
   await app.openTab('Reflection');
 
   await app.pressButton('memory.narrative.write');
+  await expect(page.getByText(t('memory.narrative.proposalTitle'))).toBeVisible();
+  await page.reload();
+  await app.openTab('Reflection');
   await app.pressButton('memory.narrative.accept');
   await expect(page.getByText(t('memory.saved'))).toBeVisible();
   await page.reload();

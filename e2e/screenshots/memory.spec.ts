@@ -30,6 +30,11 @@ test('Reflection', async ({ app, page, t }) => {
     .evaluate((heading) => heading.scrollIntoView());
   await app.captureScreen('memory-narrative-proposal');
 
+  await app.pressButton('memory.narrative.dismiss');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await app.captureScreen('memory-narrative-dismissal');
+  await app.pressButton('common.cancel');
+
   await page.getByRole('switch').click();
   await expect(page.getByText(t('memory.toggle.disabled'))).toBeVisible();
   await app.captureScreen('memory-off');

@@ -5,5 +5,6 @@ export const ENCODED_COLUMNS: Record<string, string[]> = {
   dreams: ['title', 'images', 'themes', 'userTags', 'associations', 'narrative', 'interpretation'],
   associationItems: ['stimulus', 'response', 'note'],
   memoryItems: ['text'],
+  narrativeProposal: ['text'],
   drafts: ['body'],
 };

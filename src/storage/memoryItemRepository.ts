@@ -3,6 +3,11 @@ import type { MemoryItem, Stored } from '@/types/entities';
 
 import { decodeTexts } from './fieldCodec';
 import type { Transaction } from './JournalDatabase';
+import {
+  deleteNarrativeProposal,
+  getNarrativeProposal,
+  withholdNarrativeProposal,
+} from './narrativeProposalRepository';
 import { selectPage, type Page, type PageRequest } from './pagination';
 import { insertRow, updateRow, type Row } from './rows';
 
@@ -75,19 +80,10 @@ export async function getCurrentNarrative(
   return page.items[0] ?? null;
 }
 
-export interface MemoryKindSummary {
-  kind: MemoryItem['kind'];
-  itemCount: number;
-  lastUpdatedAt: string;
-}
-
-/** Omits a kind that has no items. */
-export function summarizeMemoryKinds({ connection }: Transaction): Promise<MemoryKindSummary[]> {
-  return connection.getAllAsync(
-    `SELECT kind, COUNT(*) AS itemCount, MAX(updatedAt) AS lastUpdatedAt
-     FROM memoryItems GROUP BY kind`,
-    [],
-  );
+export async function hasNarrativeOrProposal(transaction: Transaction): Promise<boolean> {
+  const narrative = await getCurrentNarrative(transaction);
+  const proposal = await getNarrativeProposal(transaction);
+  return narrative !== null || proposal !== null;
 }
 
 export function listSourceMemoryItems(
@@ -123,20 +119,26 @@ export async function deleteMemoryItemRow({ connection }: Transaction, id: strin
   await connection.runAsync('DELETE FROM memoryItems WHERE id = ?', [id]);
 }
 
-/** A narrative may retell a deleted theme or question, so it is either deleted too or withheld. */
+/**
+ * A narrative may retell a deleted theme or question, and a proposal any deleted item. Both are
+ * therefore either deleted too or withheld.
+ */
 export async function deleteMemoryItems(
   transaction: Transaction,
   items: Pick<MemoryItem, 'id' | 'kind'>[],
   { shouldDeleteNarrative }: { shouldDeleteNarrative: boolean },
 ): Promise<void> {
+  const { connection } = transaction;
   for (const { id } of items) {
     await deleteMemoryItemRow(transaction, id);
   }
-  if (items.some(({ kind }) => kind !== 'narrative')) {
-    await transaction.connection.execAsync(
-      shouldDeleteNarrative
-        ? "DELETE FROM memoryItems WHERE kind = 'narrative'"
-        : "UPDATE memoryItems SET isWithheld = 1 WHERE kind = 'narrative'",
-    );
+  if (shouldDeleteNarrative) {
+    await connection.execAsync("DELETE FROM memoryItems WHERE kind = 'narrative'");
+    await deleteNarrativeProposal(transaction);
+    return;
   }
+  if (items.some(({ kind }) => kind !== 'narrative')) {
+    await connection.execAsync("UPDATE memoryItems SET isWithheld = 1 WHERE kind = 'narrative'");
+  }
+  await withholdNarrativeProposal(transaction);
 }

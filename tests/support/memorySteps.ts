@@ -6,10 +6,11 @@ import { buildMemoryItem } from '@dev/factories';
 
 import { renderSignedInApp, type SignedInOptions } from '../renderApp';
 import { readJournalContents } from './encryptedDatabase';
-import { openTab } from './interactions';
+import { openTab, pressButton } from './interactions';
 
 export const MEMORY_TEXT_LABEL = 'What to remember';
 export const SAVED_MESSAGE = 'Saved to Reflection.';
+export const PROPOSAL_TITLE = 'Does this ring true?';
 
 /** Builds `Theme 0`, `Theme 1` and so on, each a day newer than the one before. */
 export function buildThemes(count: number) {
@@ -35,6 +36,16 @@ export async function renderReflection(
     listSharedTexts: async () =>
       (await app.runTransaction(loadSharedMemoryItems)).map(({ text }) => text),
   };
+}
+
+export async function requestProposal() {
+  await pressButton(/^(Write it with AI|Refresh the narrative)$/);
+  await screen.findByText(PROPOSAL_TITLE);
+}
+
+export async function acceptProposal() {
+  await pressButton('Accept this narrative');
+  await screen.findByText(SAVED_MESSAGE);
 }
 
 export function waitForTextRemoval(text: string | RegExp) {

@@ -9,10 +9,9 @@ import { ThemedText } from '../ThemedText';
 interface SectionHeadingProps {
   icon: IconName;
   title: string;
-  itemCount?: number;
 }
 
-export function SectionHeading({ icon, title, itemCount = 0 }: SectionHeadingProps): ReactNode {
+export function SectionHeading({ icon, title }: SectionHeadingProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
@@ -21,11 +20,6 @@ export function SectionHeading({ icon, title, itemCount = 0 }: SectionHeadingPro
         {title}
       </ThemedText>
       <View style={[styles.rule, { backgroundColor: colors.border }]} />
-      {itemCount > 1 && (
-        <ThemedText variant="label" color="textSecondary">
-          {itemCount}
-        </ThemedText>
-      )}
     </View>
   );
 }

@@ -7,16 +7,24 @@ import type { MemoryItem, Stored } from '@/types/entities';
 import { MEMORY_KINDS } from './memoryKinds';
 import { selectMemoryItems } from './selectMemoryItems';
 
-/** Applies `selectMemoryItems` to the newest page of each kind, even while memory is off. */
+/** Lists the first page of each kind, newest first. That is more than a request can hold. */
+export async function listNewestMemoryItems(
+  transaction: Transaction,
+): Promise<Stored<MemoryItem>[]> {
+  const items: Stored<MemoryItem>[] = [];
+  for (const kind of MEMORY_KINDS) {
+    const page = await listMemoryItemsOfKind(transaction, kind, { cursor: null });
+    items.push(...page.items);
+  }
+  return items;
+}
+
+/** The items that an AI request would hold now. Empty while memory is off. */
 export async function loadSelectedMemoryItems(
   transaction: Transaction,
 ): Promise<Stored<MemoryItem>[]> {
-  const candidates: Stored<MemoryItem>[] = [];
-  for (const kind of MEMORY_KINDS) {
-    const page = await listMemoryItemsOfKind(transaction, kind, { cursor: null });
-    candidates.push(...page.items);
-  }
-  return selectMemoryItems(candidates);
+  const { memoryEnabled } = await getUserSettings(transaction);
+  return memoryEnabled ? selectMemoryItems(await listNewestMemoryItems(transaction)) : [];
 }
 
 /**
@@ -26,7 +34,6 @@ export async function loadSelectedMemoryItems(
 export async function loadSharedMemoryItems(
   transaction: Transaction,
 ): Promise<ApiSchemas['MemoryItem'][]> {
-  const { memoryEnabled } = await getUserSettings(transaction);
-  const items = memoryEnabled ? await loadSelectedMemoryItems(transaction) : [];
+  const items = await loadSelectedMemoryItems(transaction);
   return items.map(({ kind, text }) => ({ kind, text }));
 }

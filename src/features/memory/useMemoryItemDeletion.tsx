@@ -2,7 +2,7 @@ import { useDialogs, useToasts } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useTranslation } from '@/i18n';
 import { useDeleteMemoryItemMutation } from '@/queries/memoryItems';
-import { getCurrentNarrative } from '@/storage/memoryItemRepository';
+import { hasNarrativeOrProposal } from '@/storage/memoryItemRepository';
 import type { MemoryItem } from '@/types/entities';
 
 import { DeletionDialog, type DeletionChoice } from './DeletionDialog';
@@ -17,12 +17,12 @@ export function useMemoryItemDeletion(): (item: MemoryItem) => Promise<boolean> 
 
   return async (item) => {
     try {
-      const narrative = await database.runTransaction(getCurrentNarrative);
+      const hasNarrative = await database.runTransaction(hasNarrativeOrProposal);
       const choice = await showDialog<DeletionChoice | null>((close) => (
         <DeletionDialog
           title={t(`memory.kinds.${item.kind}.deleteTitle`)}
           message={t('memory.deletion.message')}
-          isNarrativeAffected={narrative !== null && item.kind !== 'narrative'}
+          isNarrativeAffected={hasNarrative && item.kind !== 'narrative'}
           onClose={close}
         />
       ));

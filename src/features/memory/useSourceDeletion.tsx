@@ -6,7 +6,7 @@ import type { Transaction } from '@/storage/JournalDatabase';
 import {
   clearMemoryItemSource,
   deleteMemoryItems,
-  getCurrentNarrative,
+  hasNarrativeOrProposal,
   listSourceMemoryItems,
 } from '@/storage/memoryItemRepository';
 
@@ -31,16 +31,16 @@ export function useSourceDeletion(): (options: SourceDeletionOptions) => Promise
 
   return async ({ sourceId, title, message, deleteSource }) => {
     try {
-      const { items, narrative } = await database.runTransaction(async (transaction) => ({
+      const { items, hasNarrative } = await database.runTransaction(async (transaction) => ({
         items: await listSourceMemoryItems(transaction, sourceId),
-        narrative: await getCurrentNarrative(transaction),
+        hasNarrative: await hasNarrativeOrProposal(transaction),
       }));
       const choice = await showDialog<DeletionChoice | null>((close) => (
         <DeletionDialog
           title={title}
           message={message}
           sourceItemCount={items.length}
-          isNarrativeAffected={narrative !== null && items.some(({ kind }) => kind !== 'narrative')}
+          isNarrativeAffected={hasNarrative && items.some(({ kind }) => kind !== 'narrative')}
           onClose={close}
         />
       ));

@@ -13,7 +13,6 @@ export function ReflectionScreen(): ReactNode {
   const navigation = useNavigation();
   const settingsQuery = useUserSettingsQuery();
   const overviewQuery = useMemoryOverviewQuery();
-  const hasItems = Boolean(overviewQuery.data?.kindSummaries.length);
   const addAction = settingsQuery.data?.memoryEnabled
     ? {
         label: t('memory.add'),
@@ -34,13 +33,13 @@ export function ReflectionScreen(): ReactNode {
           onPress={() => navigation.navigate('Search')}
         />
       }
-      primaryAction={hasItems ? addAction : undefined}
+      primaryAction={overviewQuery.data?.hasContent ? addAction : undefined}
     >
       <QueryBoundary query={settingsQuery}>
         {({ memoryEnabled }) => (
           <QueryBoundary query={overviewQuery}>
             {(overview) =>
-              hasItems ? (
+              overview.hasContent ? (
                 <MemorySections overview={overview} isMemoryEnabled={memoryEnabled} />
               ) : (
                 <ScrollContent>

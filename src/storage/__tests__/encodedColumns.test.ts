@@ -8,6 +8,7 @@ import { openTestDatabase } from '@tests/support/openTestDatabase';
 
 import { ENCODED_COLUMNS } from '../encodedColumns';
 import type { Transaction } from '../JournalDatabase';
+import { saveNarrativeProposal } from '../narrativeProposalRepository';
 
 // IDs, dates, enums and key material. A column that holds writing belongs in ENCODED_COLUMNS.
 const METADATA_COLUMNS = {
@@ -18,6 +19,7 @@ const METADATA_COLUMNS = {
   associationSessions: 'id startedAt wordListVersion locale',
   associationItems: 'id sessionId flagReason',
   memoryItems: 'id kind sourceType sourceId createdAt updatedAt',
+  narrativeProposal: 'requestedAt',
   drafts: 'kind ownerId updatedAt',
 };
 
@@ -62,9 +64,14 @@ it('lists exactly the columns that the repositories encode', async () => {
   const database = await openTestDatabase();
   await setPassphrase(database, TEST_PASSPHRASE);
 
-  await database.runTransaction((transaction) =>
-    insertJournalContents(transaction, buildJournalWithText('water')),
-  );
+  await database.runTransaction(async (transaction) => {
+    await insertJournalContents(transaction, buildJournalWithText('water'));
+    await saveNarrativeProposal(transaction, {
+      text: 'water',
+      requestedAt: '2026-03-15T09:00:00.000Z',
+      isWithheld: false,
+    });
+  });
 
   const ciphertextColumns = await database.runTransaction(listCiphertextColumns);
   expect(ciphertextColumns.filter((name) => name !== 'user.keyCheck')).toEqual(encodedNames);

@@ -104,6 +104,13 @@ export const createJournal = `
   CREATE INDEX memoryItemsByUpdatedAt ON memoryItems (updatedAt, id);
   CREATE INDEX memoryItemsBySourceId ON memoryItems (sourceId);
 
+  CREATE TABLE narrativeProposal (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    isWithheld INTEGER NOT NULL,
+    requestedAt TEXT NOT NULL,
+    text TEXT NOT NULL
+  );
+
   CREATE TABLE drafts (
     kind TEXT NOT NULL,
     ownerId TEXT NOT NULL,

@@ -12,6 +12,7 @@ import { MemorySectionFooter } from './MemorySectionFooter';
 import { MemoryToggle } from '../MemoryToggle';
 import type { MemoryOverview } from './useMemoryOverviewQuery';
 import { NarrativeOffer } from '../narrative/NarrativeOffer';
+import { NarrativeProposalCard } from '../narrative/NarrativeProposalCard';
 
 // Enough for the first page of each section, with its header and footer.
 const INITIAL_CELL_COUNT = 17;
@@ -29,7 +30,12 @@ export function MemorySections({ overview, isMemoryEnabled }: MemorySectionsProp
     question: useMemoryItemsQuery('question'),
     narrative: useMemoryItemsQuery('narrative'),
   };
-  const { kindSummaries, selectedItemIds, narrativeStatus } = overview;
+  const { selectedItemIds, narrativeStatus, narrativeProposal } = overview;
+  const narrativeFooter = narrativeProposal ? (
+    <NarrativeProposalCard proposal={narrativeProposal} isMemoryEnabled={isMemoryEnabled} />
+  ) : (
+    isMemoryEnabled && <NarrativeOffer status={narrativeStatus} />
+  );
 
   return (
     <SectionList
@@ -39,11 +45,7 @@ export function MemorySections({ overview, isMemoryEnabled }: MemorySectionsProp
       contentContainerStyle={contentStyle}
       ListHeaderComponent={<MemoryToggle isMemoryEnabled={isMemoryEnabled} />}
       renderSectionHeader={({ section: { kind } }) => (
-        <SectionHeading
-          icon={KIND_ICONS[kind]}
-          title={t(`memory.kinds.${kind}.section`)}
-          itemCount={kindSummaries.find((summary) => summary.kind === kind)?.itemCount}
-        />
+        <SectionHeading icon={KIND_ICONS[kind]} title={t(`memory.kinds.${kind}.section`)} />
       )}
       renderItem={({ item }) => (
         <MemoryItemCard
@@ -54,7 +56,7 @@ export function MemorySections({ overview, isMemoryEnabled }: MemorySectionsProp
       )}
       renderSectionFooter={({ section: { kind } }) => (
         <MemorySectionFooter kind={kind} query={queries[kind]}>
-          {kind === 'narrative' && isMemoryEnabled && <NarrativeOffer status={narrativeStatus} />}
+          {kind === 'narrative' && narrativeFooter}
         </MemorySectionFooter>
       )}
     />

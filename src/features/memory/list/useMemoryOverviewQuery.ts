@@ -3,29 +3,32 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useDatabaseQuery } from '@/queries/databaseQueries';
 import { MEMORY_ITEMS_KEY } from '@/queries/memoryItems';
 import {
-  getCurrentNarrative,
-  summarizeMemoryKinds,
-  type MemoryKindSummary,
-} from '@/storage/memoryItemRepository';
+  getNarrativeProposal,
+  type NarrativeProposal,
+} from '@/storage/narrativeProposalRepository';
 
-import { loadSelectedMemoryItems } from '../loadSharedMemoryItems';
+import { listNewestMemoryItems } from '../loadSharedMemoryItems';
 import { getNarrativeStatus, type NarrativeStatus } from '../narrative/getNarrativeStatus';
+import { selectMemoryItems } from '../selectMemoryItems';
 
 export interface MemoryOverview {
-  kindSummaries: MemoryKindSummary[];
+  /** True if there is a memory item or a narrative proposal. */
+  hasContent: boolean;
   /** The items that a request holds while memory is on. */
   selectedItemIds: string[];
   narrativeStatus: NarrativeStatus;
+  narrativeProposal: NarrativeProposal | null;
 }
 
 export function useMemoryOverviewQuery(): UseQueryResult<MemoryOverview> {
   return useDatabaseQuery([...MEMORY_ITEMS_KEY, 'overview'], async (transaction) => {
-    const kindSummaries = await summarizeMemoryKinds(transaction);
-    const selectedItems = await loadSelectedMemoryItems(transaction);
+    const items = await listNewestMemoryItems(transaction);
+    const narrativeProposal = await getNarrativeProposal(transaction);
     return {
-      kindSummaries,
-      selectedItemIds: selectedItems.map(({ id }) => id),
-      narrativeStatus: getNarrativeStatus(await getCurrentNarrative(transaction), kindSummaries),
+      hasContent: items.length > 0 || narrativeProposal !== null,
+      selectedItemIds: selectMemoryItems(items).map(({ id }) => id),
+      narrativeStatus: getNarrativeStatus(items),
+      narrativeProposal,
     };
   });
 }

@@ -6,26 +6,15 @@ import { usePlan } from '@/features/subscription/usePlan';
 import { useTranslation } from '@/i18n';
 
 import type { NarrativeStatus } from './getNarrativeStatus';
-import { NarrativeProposalCard } from './NarrativeProposalCard';
-import { useNarrativeProposal } from './useNarrativeProposal';
+import { useNarrativeRequest } from './useNarrativeRequest';
 
-/** Offers to generate a narrative when the plan allows one, and then shows the proposal. */
+/** Offers to generate a narrative, or says when the plan allows the next one. */
 export function NarrativeOffer({ status }: { status: NarrativeStatus }): ReactNode {
   const { t, formatDate } = useTranslation();
   const navigation = useNavigation();
   const { entitlement, narrativeAvailableAt } = usePlan();
-  const { proposal, isRequesting, requestProposal, acceptProposal, dismissProposal } =
-    useNarrativeProposal();
+  const { isRequesting, requestNarrative } = useNarrativeRequest();
 
-  if (proposal) {
-    return (
-      <NarrativeProposalCard
-        text={proposal.text}
-        onAccept={() => acceptProposal(proposal)}
-        onDismiss={dismissProposal}
-      />
-    );
-  }
   if (status === 'noInput' || (status === 'current' && entitlement === 'free')) {
     return null;
   }
@@ -50,7 +39,7 @@ export function NarrativeOffer({ status }: { status: NarrativeStatus }): ReactNo
       icon={status === 'missing' ? 'feather' : 'refresh-cw'}
       label={t(status === 'missing' ? 'memory.narrative.write' : 'memory.narrative.refresh')}
       isLoading={isRequesting}
-      onPress={requestProposal}
+      onPress={requestNarrative}
     />
   );
   if (status === 'outdated') {

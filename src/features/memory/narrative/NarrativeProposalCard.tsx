@@ -1,29 +1,31 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, MarkdownText, ThemedText } from '@/components';
+import { Button, Card, MarkdownText, Notice, ThemedText } from '@/components';
 import { AiLabel } from '@/features/safety/AiLabel';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
 import { useCurrentNarrativeQuery } from '@/queries/memoryItems';
+import type { NarrativeProposal } from '@/storage/narrativeProposalRepository';
 import { spacing, useTheme } from '@/theme';
 
+import { useProposalActions } from './useProposalActions';
 import { ReportButton } from '../ReportButton';
 
 interface NarrativeProposalCardProps {
-  text: string;
-  onAccept: () => void;
-  onDismiss: () => void;
+  proposal: NarrativeProposal;
+  isMemoryEnabled: boolean;
 }
 
 export function NarrativeProposalCard({
-  text,
-  onAccept,
-  onDismiss,
+  proposal: { text, isWithheld },
+  isMemoryEnabled,
 }: NarrativeProposalCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { data: currentNarrative } = useCurrentNarrativeQuery();
+  const { acceptProposal, dismissProposal } = useProposalActions();
+  const hintKey = currentNarrative ? 'replacementHint' : 'proposalHint';
   useAnnouncement(t('memory.narrative.proposalTitle'));
   return (
     <Card style={{ borderColor: colors.accent }}>
@@ -35,15 +37,22 @@ export function NarrativeProposalCard({
         <ReportButton kind="narrative" text={text} />
       </View>
       <MarkdownText text={text} />
+      {isWithheld && <Notice icon="eye-off" message={t('memory.item.withheld')} />}
       <ThemedText variant="bodySmall" color="textSecondary">
-        {t(currentNarrative ? 'memory.narrative.replacementHint' : 'memory.narrative.proposalHint')}
+        {t(`memory.narrative.${isMemoryEnabled ? hintKey : 'memoryDisabledHint'}`)}
       </ThemedText>
-      <Button icon="check" size="small" label={t('memory.narrative.accept')} onPress={onAccept} />
+      <Button
+        icon="check"
+        size="small"
+        label={t('memory.narrative.accept')}
+        disabled={!isMemoryEnabled}
+        onPress={acceptProposal}
+      />
       <Button
         variant="text"
         size="small"
         label={t('memory.narrative.dismiss')}
-        onPress={onDismiss}
+        onPress={dismissProposal}
       />
     </Card>
   );

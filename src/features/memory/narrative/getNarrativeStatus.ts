@@ -1,23 +1,21 @@
-import type { MemoryKindSummary } from '@/storage/memoryItemRepository';
 import type { MemoryItem, Stored } from '@/types/entities';
 
 /** `noInput` means that there is no theme or question to generate a narrative from. */
 export type NarrativeStatus = 'noInput' | 'missing' | 'outdated' | 'current';
 
-export function getNarrativeStatus(
-  narrative: Stored<MemoryItem> | null,
-  kindSummaries: MemoryKindSummary[],
-): NarrativeStatus {
-  const inputSummaries = kindSummaries.filter(({ kind }) => kind !== 'narrative');
-  if (inputSummaries.length === 0) {
+/** `items` holds each kind newest first. */
+export function getNarrativeStatus(items: Stored<MemoryItem>[]): NarrativeStatus {
+  const narrative = items.find(({ kind }) => kind === 'narrative');
+  const inputItems = items.filter(
+    ({ kind, isUnreadable }) => kind !== 'narrative' && !isUnreadable,
+  );
+  if (inputItems.length === 0) {
     return 'noInput';
   }
-  if (narrative === null) {
+  if (!narrative) {
     return 'missing';
   }
   // Compared with `createdAt`, because correcting a narrative does not add newer items to it.
-  const hasNewerInput = inputSummaries.some(
-    ({ lastUpdatedAt }) => lastUpdatedAt > narrative.createdAt,
-  );
+  const hasNewerInput = inputItems.some(({ updatedAt }) => updatedAt > narrative.createdAt);
   return hasNewerInput || narrative.isWithheld || narrative.isUnreadable ? 'outdated' : 'current';
 }

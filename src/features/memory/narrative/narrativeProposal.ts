@@ -6,55 +6,73 @@ import {
   getMemoryItem,
   insertMemoryItem,
 } from '@/storage/memoryItemRepository';
+import {
+  deleteNarrativeProposal,
+  getNarrativeProposal,
+  saveNarrativeProposal,
+} from '@/storage/narrativeProposalRepository';
+import { getUserSettings } from '@/storage/userRepository';
 import type { Locale } from '@/types/api';
 import { getCurrentInstant } from '@/utils/dates';
 
-import { loadSelectedMemoryItems, loadSharedMemoryItems } from '../loadSharedMemoryItems';
+import { loadSelectedMemoryItems } from '../loadSharedMemoryItems';
 
-/** A generated narrative that the user has not accepted yet. */
-export interface NarrativeProposal {
+export interface GeneratedNarrative {
   text: string;
   requestedAt: string;
   /** The memory items that `text` was generated from. */
   inputItemIds: string[];
 }
 
-export async function fetchNarrativeProposal(
+export async function generateNarrative(
   database: JournalDatabase,
   api: ApiClient,
   locale: Locale,
-): Promise<NarrativeProposal> {
-  const { memoryItems, ...metadata } = await database.runTransaction(async (transaction) => ({
-    memoryItems: await loadSharedMemoryItems(transaction),
-    inputItemIds: (await loadSelectedMemoryItems(transaction)).map(({ id }) => id),
-    requestedAt: getCurrentInstant(),
-  }));
+): Promise<GeneratedNarrative> {
+  const requestedAt = getCurrentInstant();
+  const items = await database.runTransaction(loadSelectedMemoryItems);
+  const memoryItems = items.map(({ kind, text }) => ({ kind, text }));
   const { narrative } = await api.requestNarrative({ memoryItems, locale });
-  return { ...metadata, text: narrative };
+  return { text: narrative, requestedAt, inputItemIds: items.map(({ id }) => id) };
 }
 
-/** The new narrative is withheld if one of its input items has been deleted since the request. */
+/** During the request, the user may have turned memory off or deleted an input item. */
+export async function storeProposal(
+  transaction: Transaction,
+  { text, requestedAt, inputItemIds }: GeneratedNarrative,
+): Promise<void> {
+  const { memoryEnabled } = await getUserSettings(transaction);
+  if (!memoryEnabled) {
+    return;
+  }
+  const inputItems = await Promise.all(inputItemIds.map((id) => getMemoryItem(transaction, id)));
+  const isWithheld = inputItems.includes(null);
+  await saveNarrativeProposal(transaction, { text, requestedAt, isWithheld });
+}
+
+/** Replaces the current narrative with the stored proposal, if there still is one. */
 export async function replaceNarrative(
   transaction: Transaction,
-  { text, requestedAt, inputItemIds }: NarrativeProposal,
-  id: string,
+  narrativeId: string,
 ): Promise<void> {
-  const inputItems = await Promise.all(
-    inputItemIds.map((itemId) => getMemoryItem(transaction, itemId)),
-  );
+  const proposal = await getNarrativeProposal(transaction);
+  if (proposal === null) {
+    return;
+  }
   const currentNarrative = await getCurrentNarrative(transaction);
   if (currentNarrative) {
     await deleteMemoryItemRow(transaction, currentNarrative.id);
   }
   await insertMemoryItem(transaction, {
-    id,
+    id: narrativeId,
     kind: 'narrative',
-    text,
+    text: proposal.text,
     sourceType: 'manual',
     sourceId: null,
-    isWithheld: inputItems.includes(null),
+    isWithheld: proposal.isWithheld,
     isAiGenerated: true,
-    createdAt: requestedAt,
+    createdAt: proposal.requestedAt,
     updatedAt: getCurrentInstant(),
   });
+  await deleteNarrativeProposal(transaction);
 }
