@@ -47,6 +47,19 @@ it('counts a word across languages, and names it as its latest test did', async 
   expect(await screen.findByRole('button', { name: 'Wasser, in 2 tests' })).toBeOnTheScreen();
 });
 
+it('opens the latest test that flagged a recurring word', async () => {
+  await renderHistory({
+    journal: buildAssociationJournal(
+      { answers: { 2: EMPTY_ANSWER }, startedAt: EARLIER_INSTANT },
+      { answers: { 2: { ...EMPTY_ANSWER, note: 'The lake again' } } },
+    ),
+  });
+
+  await pressButton('water, in 2 tests');
+
+  expect(await screen.findByText('The lake again')).toBeOnTheScreen();
+});
+
 describe('deleting a test', () => {
   const sourceId = crypto.randomUUID();
   const theme = buildMemoryItem({ sourceType: 'association', sourceId });

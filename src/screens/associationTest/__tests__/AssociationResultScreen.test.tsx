@@ -1,7 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { Line, Rect } from 'react-native-svg';
 
-import { openResult, renderResult } from '@tests/support/associationSteps';
+import { buildConversation, buildMessage } from '@dev/factories';
+import { buildAssociationJournal } from '@tests/support/associationJournal';
+import { openResult, renderHistory, renderResult } from '@tests/support/associationSteps';
 import { waitForReplies } from '@tests/support/dialogue';
 import { DISK_FULL_MESSAGE, failTableWrites } from '@tests/support/failTableWrites';
 import { enterText, pressButton } from '@tests/support/interactions';
@@ -122,6 +124,19 @@ it('starts a conversation about a flagged word', async () => {
   expect((await readJournal()).conversations).toMatchObject([
     { systemPromptKey: 'associationTest', sourceId: SESSION.id },
   ]);
+});
+
+it('links to a conversation that started from the test', async () => {
+  const conversation = buildConversation({ personaId: 'mirror', sourceId: SESSION.id });
+  const message = buildMessage({ conversationId: conversation.id, body: 'The lake again' });
+  await renderHistory({
+    journal: { ...buildAssociationJournal(SESSION), conversations: [conversation], messages: [message] },
+  });
+  await openResult();
+
+  await pressButton(/^Mirror · /);
+
+  expect(await screen.findByText(message.body)).toBeOnTheScreen();
 });
 
 it('returns to the history after the test is deleted', async () => {
