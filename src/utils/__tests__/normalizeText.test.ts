@@ -11,6 +11,7 @@ describe('normalizeText', () => {
     ['Sueño', 'sueno'],
     ['Straße', 'strasse'],
     ['  deep \n water ', 'deep water'],
+    ['deep\u00a0water\tagain', 'deep water again'],
     ['can’t', "can't"],
     ['ку\u043a\u0301а', 'куќа'],
   ])('normalizes %j to %j', (text, expected) => {
@@ -27,6 +28,16 @@ describe('normalizeText', () => {
         expect(normalizeText(text.normalize('NFD'))).toBe(normalizeText(text.normalize('NFC')));
       }),
     );
+  });
+
+  it('treats each Latin, Cyrillic and punctuation character like its decomposition', () => {
+    const characters = Array.from({ length: 0x2070 }, (_, code) => String.fromCharCode(code));
+
+    const mismatches = characters.filter(
+      (character) => normalizeText(character) !== normalizeText(character.normalize('NFD')),
+    );
+
+    expect(mismatches).toEqual([]);
   });
 });
 
