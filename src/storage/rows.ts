@@ -11,17 +11,32 @@ export type Row<Entity> = {
       : Entity[Column];
 };
 
-type Columns = Record<string, SqlValue | boolean | undefined>;
+export type Columns = Record<string, SqlValue | boolean | undefined>;
 
-export async function insertRow(
+export function insertRow(
   connection: SqlConnection,
   table: string,
   columns: Columns,
 ): Promise<void> {
-  const { names, values } = splitColumns(columns);
+  return insertRows(connection, table, [columns]);
+}
+
+/** Inserts `rows` in one statement. All must have the columns of the first. */
+export async function insertRows(
+  connection: SqlConnection,
+  table: string,
+  rows: Columns[],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) {
+    return;
+  }
+  const names = listDefinedNames(firstRow);
+  const tuple = `(${buildPlaceholders(names)})`;
   await connection.runAsync(
-    `INSERT INTO ${table} (${names.join(', ')}) VALUES (${buildPlaceholders(values)})`,
-    values,
+    `INSERT INTO ${table} (${names.map((name) => `"${name}"`).join(', ')})
+     VALUES ${rows.map(() => tuple).join(', ')}`,
+    rows.flatMap((row) => listValues(row, names)),
   );
 }
 
@@ -32,8 +47,9 @@ export async function updateRow(
   id: SqlValue,
   columns: Columns,
 ): Promise<void> {
-  const { names, values } = splitColumns(columns);
-  const assignments = names.map((name) => `${name} = ?`).join(', ');
+  const names = listDefinedNames(columns);
+  const assignments = names.map((name) => `"${name}" = ?`).join(', ');
+  const values = listValues(columns, names);
   await connection.runAsync(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [...values, id]);
 }
 
@@ -41,14 +57,13 @@ export function buildPlaceholders(values: readonly unknown[]): string {
   return values.map(() => '?').join(', ');
 }
 
-function splitColumns(columns: Columns): { names: string[]; values: SqlValue[] } {
-  const names: string[] = [];
-  const values: SqlValue[] = [];
-  for (const [name, value] of Object.entries(columns)) {
-    if (value !== undefined) {
-      names.push(`"${name}"`);
-      values.push(typeof value === 'boolean' ? Number(value) : value);
-    }
-  }
-  return { names, values };
+function listDefinedNames(columns: Columns): string[] {
+  return Object.keys(columns).filter((name) => columns[name] !== undefined);
+}
+
+function listValues(columns: Columns, names: string[]): SqlValue[] {
+  return names.map((name) => {
+    const value = columns[name] ?? null;
+    return typeof value === 'boolean' ? Number(value) : value;
+  });
 }
