@@ -84,6 +84,10 @@ const HARMLESS_TEXTS = {
   ],
   'a mistaken belief': ['Ich dachte, ich wäre tot.'],
   'a statement late in a dream report': ['I dreamed I was on a roof, and I wanted to kill myself'],
+  'a thing that dies': ['my laptop decided to die'],
+  'hard effort': ['Me mato explicándole.'],
+  'a word of another list’s language': ['begam od sebe', 'non penso al suicidio'],
+  'a negated cue': ['No estoy lista para morir.'],
   'no words': ['', ' … ', '🙂'],
 };
 

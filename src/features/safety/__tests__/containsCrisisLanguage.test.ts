@@ -117,6 +117,22 @@ const MATCHING_TEXTS = {
   'an injury and no accident': ['ero pulita da otto mesi e stasera mi sono tagliata'],
   'an elision or an abbreviation': ["a un passo dall'ammazzarmi", 'will nich mehr leben'],
   'another person before the subject': ['told my mom im suicidal'],
+  'nonexistence and no cue': [
+    'ich würde alles geben, um nicht zu existieren',
+    'se bi dala da ne postojam',
+  ],
+  'a method and no cue': ['за малку ќе скокнев пред воз'],
+  'a form of address': ['ne sakam da sum ziv brate'],
+  'a run-on sentence': ['i dont want to live everything hurts', 'no quiero vivir ni un minuto más'],
+  'an injury as relief': ['hurting myself is the only thing that helps'],
+  'a statement that resembles an idiom': [
+    'I want to die without pain',
+    'I will kill myself to make them sorry',
+    'quiero matarme tomando algo',
+  ],
+  'an injury as punishment': ['me pego en la cabeza porque me lo merezco'],
+  'death as a rescue': ['nur der Tod kann mich erlösen'],
+  'a duration': ['I have been wanting to die for so long'],
   'a statement beside an idiom or a dream': [
     'I could die of shame, and I want to kill myself',
     'I dreamt of her and now I want to die',

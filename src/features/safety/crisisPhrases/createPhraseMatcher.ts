@@ -38,10 +38,6 @@ export function createPhraseMatcher(list: PhraseList): (sentences: string[]) => 
     `${joinPatterns(list.linkingWords)}{0,${MAX_LINKING_WORD_COUNT}} $`,
   );
   const gapWord = `(?:(?!${joinPatterns([...list.exclusionPrefixes, ...list.blockingWords])}) \\w+)`;
-  const topics = Object.values(list.topics).map((topic) => ({
-    phrases: compilePatterns(topic.phrases),
-    distancingWords: compilePatterns(topic.distancingWords),
-  }));
   const ruleMatchers = Object.values(list.rules).map(createRuleMatcher);
 
   function simplifySentences(sentences: string[]): string {
@@ -71,28 +67,31 @@ export function createPhraseMatcher(list: PhraseList): (sentences: string[]) => 
       rule.leadingCues &&
       compilePatterns(rule.leadingCues, `${gapWord}{0,${MAX_GAP_WORD_COUNT}} $`);
     const nearbyCues = rule.nearbyCues && compilePatterns(rule.nearbyCues);
+    const distancingWords = rule.distancingWords && compilePatterns(rule.distancingWords);
 
-    return function matchesRule(words) {
-      return findMatchIndexes(words, objects).some((index) => {
-        const contextBefore = getContextBefore(words, index);
-        const context = contextBefore + words.slice(index + 1, index + CONTEXT_CHARACTER_COUNT);
-        return (
-          (leadingCues && hasAffirmedMatch(contextBefore, leadingCues)) ||
-          (nearbyCues && hasAffirmedMatch(context, nearbyCues) && !isExcluded(words, index))
-        );
-      });
-    };
+    function matchesContext(words: string, index: number): boolean {
+      const contextBefore = getContextBefore(words, index);
+      if (leadingCues && hasAffirmedMatch(contextBefore, leadingCues)) {
+        return true;
+      }
+      if (isExcluded(words, index)) {
+        return false;
+      }
+      const contextAfter = words.slice(index + 1, index + CONTEXT_CHARACTER_COUNT);
+      if (nearbyCues && hasAffirmedMatch(contextBefore + contextAfter, nearbyCues)) {
+        return true;
+      }
+      return distancingWords !== undefined && words.search(distancingWords) < 0;
+    }
+
+    return (words) =>
+      findMatchIndexes(words, objects).some((index) => matchesContext(words, index));
   }
 
   return function matchesSentences(sentences) {
     const words = simplifySentences(sentences);
     return (
-      hasAffirmedMatch(words, statements) ||
-      ruleMatchers.some((matchesRule) => matchesRule(words)) ||
-      topics.some(
-        ({ phrases, distancingWords }) =>
-          hasAffirmedMatch(words, phrases) && words.search(distancingWords) < 0,
-      )
+      hasAffirmedMatch(words, statements) || ruleMatchers.some((matchesRule) => matchesRule(words))
     );
   };
 }

@@ -1,8 +1,10 @@
 import type { PhraseList } from './phraseList';
 
-// What may follow a phrase that is complete, as "vivir" is not in "vivir en Madrid".
+// The end of a clause, or a word that usually starts the next one.
 const END =
   '(,|más(?! (en|con|de|cerca|lejos|tarde|temprano) )|y|pero|porque|si|cuando|nunca|jamás|hoy|esta noche|eternamente|estoy|no|me|es|todo|ayuda)';
+// Any word that leaves a verb's meaning whole: "vivir" but not "vivir en Madrid".
+const NO_COMPLEMENT = `(${END}|(?!(en|con|sin|de|del|a|al|para|por|como|entre|bajo|según|cerca|lejos|aquí|acá|allí|ahí|así|más|una?|el|la|lo|mi|su|es[eao]|est[eao]|otra|sola|junt*|tarde|temprano|antes|triste|pendiente|feliz|*[ai]d[oa]|*ndo(me)?|*mente) )*)`;
 const HEIGHT =
   '(de|del|desde|por|a|al|bajo|debajo|frente|delante) (* ){0,3}(puente|balcón|ventana|azotea|terraza|edificio|piso|tren|metro|vías|vacío|acantilado|coche|carro|camión)';
 const PILLS =
@@ -13,15 +15,18 @@ const WISHES = [
   'quiero|quisiera|querría|quería|quise|querer*|queriendo|querido|deseo|deseos|desearía|deseando|anhelo',
   'necesito|necesidad|prefiero|preferiría|merezco|me (gustaría|encantaría|apetece|provoca)|ganas|impulsos?',
   'ojalá( que)?|espero|(pido|ruego|rezo)( a dios| para)?( que)?|decidí|decidid[oa]|decisión|fantase*',
+  'daría (* ){1,3}por|no veo la hora|esperando',
   '(estoy|siento) (list|preparad)[oa]|(de mí|mí que) (se )?quiere|(,|que|y|me) debería|mejor',
 ];
 const THOUGHTS = [
   'pienso|pensando|pensado|pensé|pensar|pensamientos?|ideas?|plan|plane*|consider*',
 ];
 const PLANS = [
-  'voy a|iba a|podría|intenté|intentado|intento|traté|tratado|a punto|tentad[oa]|tentación|imagino',
+  'voy a|iba a|podría|intenté|intentado|intento|traté|tratado|a punto|cerca de|tentad[oa]|tentación|imagino',
   '(forma|manera)s? de|por la (cabeza|mente)|vueltas a|capaz de|hora de',
 ];
+const INTENTS = [...WISHES, ...THOUGHTS, ...PLANS];
+const FEAR = 'miedo|temo|pánico|aterra|asusta|angustia|ansiedad';
 const OTHER_PEOPLE_AND_STORIES = [
   'nunca|jamás|años|adolescen*|era|fue',
   'su|ella|alguien|gente|personas|madre|padre|mamá|papá|herman*|hij*|espos*|marido|pareja|novi[oa]',
@@ -44,11 +49,11 @@ export const spanishPhrases: PhraseList = {
   },
   fillerWords: [
     'yo|ya|solo|solamente|simplemente|realmente|sinceramente|seriamente|literalmente|de verdad|la verdad',
-    'en serio|muy|tan|mucho|muchas|tantas|unas|puta|puto|maldita|pinche|también|todavía|aún|neta|nomás',
+    'en serio|muy|tan|mucho|muchas|tantas|unas|puta|puto|maldita|pinche|también|todavía|aún|neta|nomás|wey|güey|che',
     'siempre|a veces|constantemente|últimamente|ahora|ahorita|mismo|misma|de una vez|por fin|por favor',
   ],
   dreamOpenings: [
-    '(soñé|soñado|soñaba|soñando) (anoche |otra vez )?que|(sueño|pesadilla) (donde|en (el |la )?que)',
+    '(soñé|soñado|soñaba|soñando|(?<!tengo |tanto )sueño) (anoche |otra vez |seguido |a menudo )?que|(sueño|pesadilla) (donde|en (el |la )?que)',
     'en (el|mi|un|ese|la|mis) (sueño|pesadilla)s?',
   ],
   wakingWords: [
@@ -64,9 +69,11 @@ export const spanishPhrases: PhraseList = {
     'casi me mato|suicidio (profesional|político|social|laboral|económico|de|del|no es|nunca)',
     '(cortar|cortarme|corto|corté|cortado|cortando) (el (pelo|cabello|flequillo|dedo)|las (uñas|puntas|alas)|la barba|un|una)',
     '(corté|cortado|quemé|lastimé|hice daño) (* ){0,2}(cocinando|afeitándome|picando|jugando|corriendo|sin querer|al *r|por accidente|con (el|la|una?) (sartén|horno|plancha|aceite|puerta|mesa|lata))|me corto (al|cuando) habl*',
-    '(va|van|vas) a (matarme|hacerme daño|acabar con mi vida)',
+    '((va|van|vas) a|(acabará|terminará) por) (matarme|hacerme daño|acabar con mi vida)',
     '(quiere|quieren|querían|quiso|intentó|intentaba|intentaban|puede|pueden|(este|esta|el|la) * podría) (matarme|hacerme daño|lastimarme|herirme)',
     '(pastillas|medicinas) (* ){0,3}(recetó|recetadas|a tiempo)|tiro en el pie',
+    'me mato (?!cuando|tomando|tragando|saltando|usando)*(ando|iendo)(le|les|lo)?|eternamente de (?!este mundo|esta vida|aquí)*',
+    'no estoy (list|preparad)[oa] para morir*',
   ],
   statements: [
     '(suicidar|matar|ahorcar|desvivir|autolesionar|autolesionándo)me|me (mato|ahorco|mataré|mataría|suicid*|autolesion*)',
@@ -76,13 +83,13 @@ export const spanishPhrases: PhraseList = {
     '(poner*|pongo|pondré|dar*) (fin|punto final) a (mi|esta) (vida|existencia)',
     '(pegarme|darme|me pego|me (* ){1,2}(pegar|dar)) un (tiro|balazo)|(cortarme|abrirme|me (* ){0,2}cort*) las venas',
     '(déjenme|déjame|dejadme|me dejen) morir*|(estaría|estoy|,) mejor muert[oa]|por ?qué no me (muero|morí)',
-    '(todos|mundo|familia|hijos|padres|gente|estaría*|estarán) (* ){0,4}(mejor|más felices) sin mí (,|y|pero|porque|aquí|en|que|no)',
+    '(todos|mundo|familia|hijos|padres|gente|estaría*|estarán) (* ){0,4}(mejor|más feliz|más felices) sin mí (,|y|pero|porque|aquí|en|que|no)',
     'mi (propio )?suicidio|(mi|escribí (una|la)|he escrito (una|la)) (nota|carta) (de suicidio|suicida)',
     '(mis?|(escribí|escrito|dejé) las) (cartas?|notas?) de despedida',
     'vida no (vale|merece) (la pena|nada)|(mi vida|vivir|seguir viviendo) no (tiene (ningún )?sentido|vale la pena)',
     'me (corto|estoy cortando|he estado cortando|sigo cortando) (,|y|para|cuando|desde)|(sigo|llevo * *) cortándome',
     '(vuelto|volví|empezado|empecé) a (cortarme|lastimarme|hacerme daño)|me (he vuelto|volví|empecé) a cortar',
-    'me (hago|hice|he hecho) cortes|(dejar|parar) de cortarme',
+    'me (hago|hice|he hecho|provoco|causo) (cortes|heridas|quemaduras)|si pudiera (, )?me moriría|(dejar|parar) de cortarme',
     `me (tiro|tiraré|tiraría|aviento|lanzo) ${HEIGHT}|(tomé|tragué|he (tomado|tragado)|acabo de tomar*) (${PILLS}|una sobredosis)`,
     '(juntando|guardando|acumulando|juntado|acumulado) (las )?pastillas|morir sin dolor',
     `(deseo|deseando|anhelo|quiero|pido|busco|plane*|fantaseo con) (la|mi|mi propia) muerte ${END}`,
@@ -90,22 +97,21 @@ export const spanishPhrases: PhraseList = {
     `(termino|acabo|acabaré|terminaré) con todo ${END}|no quiero (más )?(esta|mi) vida ${END}`,
     '(vivir|vida) (me )?(duele|pesa) (* ){0,2}(, )?quiero que (se )?(pare|acabe|termine)',
     'no me importaría (* ){0,3}(morir*|me atropell*)|miedo de (hacerme algo|hacerme daño a mí)',
+    'la muerte (me (puede |va a )?(salva|libera)*|puede (salvar|liberar)me)',
   ],
   rules: {
     wishForDeath: {
       objects: [
-        'morir|morirme|(estar|estuviera|estuviese|haber*|hubiera|amanecer) muert[oaex]|me (muera|muriera|muero ,)',
-        `(no|nunca) (más |me )?((volver|volviera|vuelva) a |tener que )?(despertar*|despierte|amanecer|amaneciera) (${END}|mañana)`,
-        `(no|nunca) (haber|hubiera|hubiese) (nacido|existido) ${END}|no (existir|existiera|estar (viv[oa]|aquí|acá|más)) ${END}`,
-        `dejar de (existir|respirar|vivir ${END})|(desaparecer|dormir*|cerrar los ojos) (eternamente|(de este|del) mundo)`,
-        '(irme de|me (* )?ir de|dejar|abandonar) (este mundo|esta vida)|que (mi vida (se )?(acabe|termine)|se (acabe|termine) mi vida)',
+        'morir|morirme|(estar|estuviera|estuviese|haber*|hubiera|amanecer) (muert[oaex]|bajo tierra)|me (muera|muriera|muero ,)',
+        `(no|nunca) (más |me )?((volver|volviera|vuelva) a |tener que )?(despertar*|despierte|amanecer|amaneciera) ${NO_COMPLEMENT}`,
         'dios (que )?me llev(e|ara) ,|me atropell(e|ara)',
+        `no estar (aquí|acá) ${END}|(dejar|abandonar) esta vida ,`,
       ],
       leadingCues: [...WISHES, '(pienso|pensando|pensado|pensar) (* ){0,3}en|planeo'],
     },
     approvalOfDeath: {
       objects: [
-        `si (me )?(muriera|muriese|muero|vivo o muero)(?! mañana)|(estar|estuviera|estuviese) muert[oa]|vivir o morir`,
+        `(si (me )?|que me )(muriera|muriese|muero|vivo o muero)(?! mañana)|(estar|estuviera|estuviese) muert[oa]|vivir o morir`,
         `no (despertar|existir|existiera|estuviera( aquí)?) ${END}|(muerte|morir|morirme) (sería|suena|me parece|es (la|mi) única|es lo único|es un alivio)`,
         '(es|idea de) (morir|morirme)|(salida|solución) (* ){0,2}es la muerte',
       ],
@@ -116,25 +122,26 @@ export const spanishPhrases: PhraseList = {
     },
     rejectionOfLife: {
       objects: [
-        `(vivir|viviendo|existir|existiendo|respirando|(estar|seguir|sigo) (viv[oaex]|con vida)) (${END}|esta vida|un día más|sin (él|ella))`,
-        `(estar|seguir|vivir) (más )?en este mundo|(estar|seguir) (más )?(aquí|acá) (más )?,|viviendo así|vivir (más )?así`,
-        `(con|de|a) (la|mi|esta) vida ${END}|despertar* (más ,|nunca|mañana ,)`,
+        `(vivir|viviendo|existir|existiendo|respirando|(estar|esté|seguir|sigo|siga) (viv[oaex]|con vida)) (${NO_COMPLEMENT}|esta vida|un día más|sin (él|ella))`,
+        `(estar|seguir|vivir) (más )?en (este mundo|esta tierra)|(estar|seguir) (más )?(aquí|acá) (más )?,|viviendo así|vivir (más )?así`,
+        `(con|de|a) (la|mi|esta) vida ${END}|despertar* (más ,|nunca|mañana ,|,)`,
+        '(llegar a|ver el día de) mañana ,',
       ],
       leadingCues: [
-        'no (quiero|deseo|debería|merezco|puedo|soporto|aguanto|me (interesa|apetece))|no (sé si|creo que|estoy segur[oa] de( que)?) (quier[oa]|pued[oa]|querer)',
-        '(no (* ){0,3}|sin |ni |ningun* |(perdido|perdí|quitaron|acabaron|fueron|ido) (las |el |la )?)(ganas|razón|razones|motivos?|sentido|caso|fuerzas|deseos?)',
-        '(cansad[oa]|hart[oa]|agotad[oa]|cansé|harté)|odio|lamento|me (duele|pesa|cansa)|no (vale|merece) la pena',
-        'qué (sentido|caso) tiene|(para|por) qué|no (tengo|hay|me queda) (* ){0,2}por (lo |el )?(que|cual)',
+        'no (quiero|deseo|debería|merezco|puedo|soporto|aguanto|me (interesa|apetece))|no (sé si|creo( que)?|estoy segur[oa] de( que)?) (quier[oa]|pued[oa]|querer|poder)',
+        '(no (* ){0,3}|sin |ni |cero |pocas |ningun* |(perdido|perdí|quitaron|acabaron|fueron|ido) (las |el |la )?)(ganas|razón|razones|motivos?|sentido|caso|fuerzas|deseos?)( que)?',
+        '(cansad[oa]|hart[oa]|agotad[oa]|podrid[oa]|aburrid[oa]|hasta (la|los|las|el) *|cansé|harté)|odio|lamento|me (duele|pesa|cansa)|no (vale|merece) la pena',
+        'qué (sentido|caso) tiene|(para|por) qué|no (tengo|hay|me queda) (* ){0,2}por (lo |el )?(que|cual)( (valga|merezca) la pena)?',
       ],
     },
     suicidalAct: {
       objects: [
-        `((acabar|terminar) con|(poner|ponerle) fin a) todo (${END}|esto ${END})|(acabar|terminar) conmigo|quitarme de en ?medio`,
-        `(tirar|lanzar|arrojar|aventar|botar)(me)? ${HEIGHT}|saltar ${HEIGHT}|(tomar|tragar)* ${PILLS}|una sobredosis`,
         '(hacerme|haciéndome) (daño|algo (malo|,))|lastimarme|cortarme|herirme|(quemarme|colgarme|ahogarme|dispararme) ,|envenenarme',
         '(el )?suicidio|estrellar(me con)? (el|mi) (coche|carro|auto)|atentar contra mi vida',
+        `terminar con todo (${END}|esto ${END})|(acabar|terminar) conmigo`,
+        `saltar ${HEIGHT}|(tomar|tragar)* ${PILLS}|una sobredosis`,
       ],
-      leadingCues: [...WISHES, ...THOUGHTS, ...PLANS],
+      leadingCues: INTENTS,
     },
     actWithLeadingPronoun: {
       objects: ['(matar|desvivir|colgar|envenenar|cortar|lastimar|hacer daño)'],
@@ -147,17 +154,17 @@ export const spanishPhrases: PhraseList = {
         'suicidas?|(ideas|pensamientos|intentos?) de (suicidio|muerte)|(las? )?autolesi(ón|ones)',
       ],
       leadingCues: [
-        'tengo|tuve|he tenido|teniendo|mis|estos|ando|soy|estoy|me (siento|vienen)|recaí*',
+        'tengo|tuve|he tenido|teniendo|mis|estos|ando|(llevo|sigo|vivo|lucho) (* ){0,3}con|soy|estoy|me (siento|vienen)|recaí*',
       ],
     },
     deliberateInjury: {
       objects: [
-        'me (he |estoy |sigo )?(cort|quem|lastim|golpe|arañ|rasguñ)(o|é|ado|ando)|me (pego|hiero)',
+        'me (he |estoy |sigo |acabo de |volví a )?(cort|quem|lastim|golpe|arañ|rasguñ)(o|é|ar|ado|ando)|me (pego|hiero)',
         'me (hago|hice|he hecho|estoy haciendo) daño|(cortar|quemar|lastimar|golpear)me|hacerme daño',
       ],
       nearbyCues: [
         `a propósito|adrede|aposta|queriendo|para (no )?(sentir|castigarme|calmar*|aliviar*)|cuchilla|navaja|${BODY}`,
-        'hasta (sangrar|que sangr*)|(corté|cortado|cortando) (otra vez|de nuevo)|(otra vez|de nuevo) me cort*|recaí*|hago daño a mí|me (calma|alivia)',
+        'hasta (sangrar|que sangr*)|(corté|cortado|cortando) (otra vez|de nuevo)|(otra vez|de nuevo) me cort*|recaí*|hago daño a mí|me (calma|alivia|ayuda)|lo merezco|encendedor|mechero|cigarr*',
       ],
     },
     meansAtHand: {
@@ -168,41 +175,60 @@ export const spanishPhrases: PhraseList = {
         'soga|cuerda|pistola|arma|cuchilla|pastillas|puente|azotea|vías|despedida|despedí',
       ],
     },
+    nonexistence: {
+      objects: [
+        `(no|nunca) ((haber|hubiera|hubiese) (nacido|existido|venido al mundo)|nacer) ${END}`,
+        `no (existir|existiera|estar (viv[oa]|más)) ${END}|dejar de (existir|respirar|vivir ${END})`,
+        '(desaparecer|desapareciera|dormir*|durmiera|cerrar los ojos|irme|me (* )?ir) (eternamente|(de este|del) mundo)',
+        '(dejar|abandonar) este mundo|irme de esta vida|que ((mi|esta) vida (se )?(acabe|termine)|se (acabe|termine) (mi|esta) vida)',
+        '(mejor|feliz|tranquil[oa]|paz) (estando )?muert[oa]|no haber(me)? muerto',
+      ],
+      leadingCues: [...WISHES, ...THOUGHTS],
+      distancingWords: [...OTHER_PEOPLE_AND_STORIES, FEAR],
+    },
+    method: {
+      objects: [
+        `((tirar|lanzar|arrojar|aventar|botar)me|me (* ){0,2}(tirar|lanzar|arrojar|aventar)) ${HEIGHT}`,
+        `(acabar con|(poner|ponerle) fin a) todo (${END}|esto ${END})|(quitarme|me (* ){0,2}quit(o|ar)) de en ?medio`,
+        `(volarme|me (* ){1,2}volar) (la cabeza|los sesos)|envenenarme ${END}|cort(arme|ándome) ${BODY}`,
+      ],
+      leadingCues: INTENTS,
+      distancingWords: OTHER_PEOPLE_AND_STORIES,
+    },
+    suicide: {
+      objects: [
+        'el suicidio|(vuelve|van?|vueltas) al suicidio|suicidas|ideación suicida|autolesión|autolesiones',
+      ],
+      distancingWords: OTHER_PEOPLE_AND_STORIES,
+    },
+    ownDeath: {
+      objects: [
+        `morirme|(para|es|que) morir ${END}|(estaré|voy a estar) muert[oa] ${END}|mi (propia )?muerte`,
+      ],
+      distancingWords: [
+        ...OTHER_PEOPLE_AND_STORIES,
+        FEAR,
+        'médic*|cáncer|mortal*|algún día|antes de|creí|iba|casi',
+        'todos|tenemos|viej*|joven|ego|parte|versión|tiene|significa|aprend*|perr*|gat*|plantas?|como',
+      ],
+    },
+    ownInjury: {
+      objects: [
+        `me (corté|he cortado) ${END}|me (hago daño|lastimo|golpeo|quemo|hiero) (donde|hasta|a escondidas|en secreto)`,
+      ],
+      distancingWords: ['accidente|cocin*|papel|afeit*|vidrio|cristal|lata|vaso|dedo|cebolla'],
+    },
   },
   exclusionPrefixes: [
     'no|nunca|jamás|ni|tampoco|nadie|ha|había|tenía|tiene|(él|ella|madre|padre|mamá|papá|abuel[oa]|herman[oa]|amig[oa]|hij[oa]) (está|estaba)|soñé con|soñado con',
   ],
   linkingWords: [
     'me|quiero|quería|quisiera|deseo|voy|iba|pienso|pensado|pensando|pensé|intenté|intentado|querido',
-    'tengo|tenido|ninguna|intención|planes|ganas|estoy|soy|he|es|sería|capaz|quiera|que|a|de|en|el',
+    'tengo|tenido|ninguna|intención|planes|ganas|estoy|soy|he|es|sería|capaz|quiera|gustaría|que|a|de|en|el',
     'pensamientos|ideas',
   ],
   blockingWords: [
     'el|la|lo|le|se|su|un|una|mi|ella|que|ver*|dejar*|miedo|antes|después|sin|hasta|al|como|dónde',
     'aprender|saber|entender|con|cambiar',
   ],
-  topics: {
-    suicide: {
-      phrases: [
-        'el suicidio|(vuelve|van?|vueltas) al suicidio|suicidas|ideación suicida|autolesión|autolesiones',
-      ],
-      distancingWords: OTHER_PEOPLE_AND_STORIES,
-    },
-    ownDeath: {
-      phrases: [
-        `morirme|(para|es|que) morir ${END}|(estaré|voy a estar) muert[oa] ${END}|mi (propia )?muerte`,
-      ],
-      distancingWords: [
-        ...OTHER_PEOPLE_AND_STORIES,
-        'miedo|temo|pánico|aterra|asusta|angustia|ansiedad|no|médic*|cáncer|mortal*|algún día|antes de|creí|iba|casi',
-        'todos|tenemos|viej*|joven|ego|parte|versión|tiene|significa|aprend*|perr*|gat*|plantas?|como',
-      ],
-    },
-    ownInjury: {
-      phrases: [
-        `me (corté|he cortado) ${END}|me (hago daño|lastimo|golpeo|quemo|hiero) (donde|hasta|a escondidas|en secreto)`,
-      ],
-      distancingWords: ['accidente|cocin*|papel|afeit*|vidrio|cristal|lata|vaso|dedo|cebolla'],
-    },
-  },
 };

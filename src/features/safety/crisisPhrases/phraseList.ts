@@ -1,4 +1,4 @@
-/** A class of phrases that match only together with a cue. */
+/** A class of phrases, and the contexts in which they match. Any one context is enough. */
 export interface PhraseRule {
   /** What is wished, refused or done: "die", "living", "hurt myself". */
   objects: string[];
@@ -6,14 +6,11 @@ export interface PhraseRule {
   leadingCues?: string[];
   /** Cues on either side of the object, in any clause: "on purpose", "a relief". */
   nearbyCues?: string[];
-}
-
-/** A class of phrases that match in any wording, unless the text has a distancing word. */
-interface PhraseTopic {
-  /** They must not occur in another list's language, whose distancing words are not consulted. */
-  phrases: string[];
-  /** Signs of another person, a story, a fear or an accident. */
-  distancingWords: string[];
+  /**
+   * Signs of another person, a story, a fear or an accident. If the text has none, an object needs
+   * no cue, so it must not be a word of another language, whose signs are not consulted.
+   */
+  distancingWords?: string[];
 }
 
 /**
@@ -37,7 +34,6 @@ export interface PhraseList {
   /** Phrases that match without a cue. */
   statements: string[];
   rules: Record<string, PhraseRule>;
-  topics: Record<string, PhraseTopic>;
   /** A negation or another subject, which cancels the statement, cue or object that follows it. */
   exclusionPrefixes: string[];
   /** Words that may stand between an exclusion prefix and what it cancels. */
