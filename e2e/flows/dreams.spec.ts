@@ -36,6 +36,20 @@ test('focuses a new association when the invitation is accepted', async ({ app, 
   await expect(page.getByRole('textbox', { name: 'Image 1', exact: true })).toBeFocused();
 });
 
+test('opens a search result at the section that matches', async ({ app, page }) => {
+  const dream = buildDream({
+    narrative: 'The water rose another step.\n'.repeat(80),
+    associations: { heron: 'My grandfather' },
+  });
+  await app.openSignedInApp({ journal: { dreams: [dream] } });
+  await app.pressButton('common.search');
+  await page.getByLabel('Search your journal').fill('grandfather');
+
+  await page.getByRole('button', { name: 'grandfather' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your associations' })).toBeInViewport();
+});
+
 for (const [timezoneId, localDate] of [
   ['Pacific/Pago_Pago', 'Saturday, February 28th, 2026'],
   ['Pacific/Kiritimati', 'Monday, March 2nd, 2026'],

@@ -48,9 +48,9 @@ test('dream editor', async ({ app, page, t }) => {
 
   await app.enterText('dreams.editor.narrative', 'A heron stood in the hallway, reading my post.');
   await app.pressButton('common.back');
-  await page.getByText(t('dreams.draft.kept')).waitFor({ state: 'hidden' });
+  await page.getByText(t('dreams.editor.draftKept')).waitFor({ state: 'hidden' });
   await app.pressButton('dreams.list.record');
-  await page.getByText(t('dreams.draft.restored')).waitFor();
+  await page.getByText(t('common.draft.restored')).waitFor();
   await app.captureScreen('dream-editor-draft');
 
   for (const position of [1, 2]) {
@@ -79,7 +79,7 @@ test('patterns', async ({ app, page, t }) => {
   await app.openSignedInApp({ journal: buildSampleJournal(new Date()) });
   await app.openTab('DreamList');
   await app.pressButton('patterns.title');
-  await page.getByRole('radio', { name: t('patterns.allTime') }).click();
+  await page.getByRole('radio', { name: t('patterns.periods.allTime') }).click();
   await page.getByText(t('patterns.summary', { count: 14 })).waitFor();
   await app.captureScreen('patterns');
 
@@ -97,6 +97,6 @@ test('patterns without dreams', async ({ app, page, t }) => {
   await app.openSignedInApp();
   await app.openTab('DreamList');
   await app.pressButton('patterns.title');
-  await expect(page.getByText(t('patterns.emptyPeriod'))).toBeVisible();
+  await expect(page.getByText(t('patterns.emptyJournal'))).toBeVisible();
   await app.captureScreen('patterns-empty');
 });

@@ -15,7 +15,7 @@ import {
   updateDream,
   type DreamUpdate,
 } from '@/storage/dreamRepository';
-import type { JournalDatabase } from '@/storage/JournalDatabase';
+import type { Transaction } from '@/storage/JournalDatabase';
 import { loadTaggedDreams, type TaggedDream } from '@/storage/loadTaggedDreams';
 import { saveDreamContent, type DreamSubmission } from '@/storage/saveDreamContent';
 import type { CalendarDate, Dream, Stored } from '@/types/entities';
@@ -62,15 +62,11 @@ export function useTaggedDreamsQuery(
 }
 
 export function useSaveDreamMutation(): UseMutationResult<void, Error, DreamSubmission> {
-  return useDreamMutation((database, submission) =>
-    database.runDeletion((transaction) => saveDreamContent(transaction, submission)),
-  );
+  return useDreamMutation(saveDreamContent);
 }
 
 export function useUpdateDreamMutation(id: string): UseMutationResult<void, Error, DreamUpdate> {
-  return useDreamMutation((database, getChanges) =>
-    database.runDeletion((transaction) => updateDream(transaction, id, getChanges)),
-  );
+  return useDreamMutation((transaction, getChanges) => updateDream(transaction, id, getChanges));
 }
 
 interface BulkDreamUpdate {
@@ -78,25 +74,31 @@ interface BulkDreamUpdate {
   getChanges: DreamUpdate;
 }
 
-/** Updates every matching dream of the journal in one transaction. */
+/** Updates every matching dream in one transaction, and is pending until the tags are reread. */
 export function useUpdateMatchingDreamsMutation(): UseMutationResult<void, Error, BulkDreamUpdate> {
-  return useDreamMutation(async (database, { isMatch, getChanges }) => {
-    const dreams = (await loadTaggedDreams(database)).filter(isMatch);
-    await database.runDeletion(async (transaction) => {
-      for (const { id } of dreams) {
-        await updateDream(transaction, id, getChanges);
-      }
-    });
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn({ isMatch, getChanges }) {
+      const dreams = (await loadTaggedDreams(database)).filter(isMatch);
+      await database.runDeletion(async (transaction) => {
+        for (const { id } of dreams) {
+          await updateDream(transaction, id, getChanges);
+        }
+      });
+    },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['dreams'] }),
   });
 }
 
 function useDreamMutation<Variables>(
-  writeChanges: (database: JournalDatabase, variables: Variables) => Promise<void>,
+  writeChanges: (transaction: Transaction, variables: Variables) => Promise<void>,
 ): UseMutationResult<void, Error, Variables> {
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (variables) => writeChanges(database, variables),
+    mutationFn: (variables) =>
+      database.runDeletion((transaction) => writeChanges(transaction, variables)),
     async onSuccess() {
       // Invalidation alone would let a first scan finish with the pages that it has already read.
       await queryClient.cancelQueries({ queryKey: TAGS_KEY });

@@ -43,12 +43,3 @@ export async function listStoredDreams(app: App) {
   const page = await app.runTransaction((transaction) => listDreams(transaction, { cursor: null }));
   return page.items;
 }
-
-/** Makes `operation` on the dreams table fail as on a full disk. Returns a function that undoes it. */
-export async function failDreamWrites(app: App, operation: 'INSERT' | 'UPDATE') {
-  const executeSql = (sql: string) =>
-    app.runTransaction(({ connection }) => connection.execAsync(sql));
-  await executeSql(`CREATE TRIGGER failWrite BEFORE ${operation} ON dreams
-    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
-  return () => executeSql('DROP TRIGGER failWrite');
-}

@@ -16,9 +16,9 @@ export function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }): R
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: t('dreams.draft.discardTitle'),
-      message: t('dreams.draft.discardMessage'),
-      confirmLabel: t('dreams.draft.discard'),
+      title: t('common.draft.discardTitle'),
+      message: t('common.draft.discardMessage'),
+      confirmLabel: t('common.draft.discard'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -29,12 +29,12 @@ export function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }): R
   return (
     <View style={[styles.notice, { backgroundColor: colors.accentTint }]}>
       <ThemedText variant="bodySmall" style={styles.message}>
-        {t('dreams.draft.restored')}
+        {t('common.draft.restored')}
       </ThemedText>
       <Button
         variant="text"
         size="small"
-        label={t('dreams.draft.discard')}
+        label={t('common.draft.discard')}
         onPress={confirmDiscard}
       />
     </View>

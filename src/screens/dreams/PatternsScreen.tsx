@@ -7,30 +7,31 @@ import { TAG_KINDS } from '@/features/dreams/tags/tagNames';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import type { PatternPeriod } from '@/navigation/routes/dreams';
+import { useDreamsQuery } from '@/queries/dreams';
 import type { TaggedDream } from '@/storage/loadTaggedDreams';
 
 export function PatternsScreen({ navigation }: RouteProps<'Patterns'>): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<PatternPeriod>(30);
+  const isJournalEmpty = useDreamsQuery().data?.length === 0;
 
-  const emptyState =
-    period === 'allTime' ? (
-      <EmptyState
-        illustration="constellation"
-        message={t('patterns.emptyJournal')}
-        action={{
-          label: t('dreams.list.record'),
-          icon: 'plus',
-          onPress: () => navigation.navigate('DreamEditor'),
-        }}
-      />
-    ) : (
-      <EmptyState
-        illustration="constellation"
-        message={t('patterns.emptyPeriod')}
-        action={{ label: t('patterns.showAllTime'), onPress: () => setPeriod('allTime') }}
-      />
-    );
+  const emptyState = isJournalEmpty ? (
+    <EmptyState
+      illustration="constellation"
+      message={t('patterns.emptyJournal')}
+      action={{
+        label: t('dreams.list.record'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('DreamEditor'),
+      }}
+    />
+  ) : (
+    <EmptyState
+      illustration="constellation"
+      message={t('patterns.emptyPeriod')}
+      action={{ label: t('patterns.showAllTime'), onPress: () => setPeriod('allTime') }}
+    />
+  );
 
   function renderCharts(dreams: TaggedDream[]): ReactNode {
     return (

@@ -1,6 +1,6 @@
 import { buildDream } from '@dev/factories';
 
-import { addTag, removeTag, renameTag, renameTagAndAssociation } from '../tags/tagChanges';
+import { addTag, removeTag, renameTag } from '../tags/tagChanges';
 
 const tag = { kind: 'images', name: 'водата' } as const;
 
@@ -26,11 +26,11 @@ it('merges a renamed tag with one of the same name', () => {
   expect(renameTag(dream, tag, 'вода').images).toEqual(['вода', 'куќа']);
 });
 
-describe('renameTagAndAssociation', () => {
+describe('in a dream with associations', () => {
   it.each(['вода', '__proto__'])('renames an association to "%s" in its position', (newName) => {
     const dream = buildDream({ associations: { водата: 'Езерото', куќа: 'Баба' } });
 
-    const { associations = {} } = renameTagAndAssociation(dream, tag, newName);
+    const { associations = {} } = renameTag(dream, tag, newName);
 
     expect(Object.entries(associations)).toEqual([
       [newName, 'Езерото'],
@@ -41,7 +41,7 @@ describe('renameTagAndAssociation', () => {
   it('keeps both texts when two associations merge', () => {
     const dream = buildDream({ associations: { водата: 'Езерото', вода: 'Солзи' } });
 
-    expect(renameTagAndAssociation(dream, tag, 'вода').associations).toEqual({
+    expect(renameTag(dream, tag, 'вода').associations).toEqual({
       вода: 'Езерото\n\nСолзи',
     });
   });
@@ -49,7 +49,7 @@ describe('renameTagAndAssociation', () => {
   it('keeps two associations apart when their joined text would exceed the limit', () => {
     const associations = { водата: 'а'.repeat(1000), вода: 'б'.repeat(1000) };
 
-    const changes = renameTagAndAssociation(buildDream({ associations }), tag, 'вода');
+    const changes = renameTag(buildDream({ associations }), tag, 'вода');
 
     expect(changes.associations).toEqual(associations);
   });
@@ -57,7 +57,7 @@ describe('renameTagAndAssociation', () => {
   it('leaves associations alone when a theme is renamed', () => {
     const dream = buildDream({ themes: ['водата'], associations: { водата: 'Езерото' } });
 
-    const changes = renameTagAndAssociation(dream, { ...tag, kind: 'themes' }, 'вода');
+    const changes = renameTag(dream, { ...tag, kind: 'themes' }, 'вода');
 
     expect(changes).not.toHaveProperty('associations');
   });

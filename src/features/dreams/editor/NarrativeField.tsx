@@ -66,8 +66,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
+    marginRight: -spacing.sm,
   },
   label: { flex: 1 },
   input: { ...textStyles.reading, minHeight: 182, padding: 0 },

@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useToasts } from '@/components';
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useTranslation } from '@/i18n';
 import { useSaveDreamMutation } from '@/queries/dreams';
@@ -56,6 +57,14 @@ export function useDreamForm({
   const form = useForm({ mode: 'onChange', defaultValues: draftValues ?? savedValues });
   const { subscribe, getValues } = form;
   const isSaving = save.isPending || save.isSuccess;
+  const isBlank = !form.formState.isDirty && !dream && draftValues === null;
+
+  // An editor that was left open overnight would otherwise date the morning's dream yesterday.
+  useAppStateChange(() => {
+    if (isBlank) {
+      form.resetField('dreamDate', { defaultValue: toCalendarDate(new Date()) });
+    }
+  });
 
   useEffect(() => {
     // Autocorrect can change the text while the screen closes, which must not start a new draft.
@@ -71,7 +80,7 @@ export function useDreamForm({
     () =>
       navigation.addListener('beforeRemove', () => {
         if (!isSaving && serializeDraft(getValues(), savedValues) !== '') {
-          showToast(t('dreams.draft.kept'));
+          showToast(t('dreams.editor.draftKept'));
         }
       }),
     [getValues, isSaving, navigation, savedValues, showToast, t],

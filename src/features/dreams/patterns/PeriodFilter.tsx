@@ -24,10 +24,7 @@ interface PeriodFilterProps extends PeriodDreamsProps {
 /** The period chips, above content that is computed from the dreams of the selected period. */
 export function PeriodFilter({ period, onChange, children }: PeriodFilterProps): ReactNode {
   const { t } = useTranslation();
-  const options = PERIODS.map((value) => ({
-    value,
-    label: value === 'allTime' ? t('patterns.allTime') : t('patterns.days', { dayCount: value }),
-  }));
+  const options = PERIODS.map((value) => ({ value, label: t(`patterns.periods.${value}`) }));
   return (
     <>
       <ScrollView

@@ -3,7 +3,7 @@ import { useTranslation } from '@/i18n';
 import type { Tag } from '@/navigation/routes/dreams';
 import { useUpdateMatchingDreamsMutation } from '@/queries/dreams';
 
-import { renameTagAndAssociation } from '../tags/tagChanges';
+import { renameTag } from '../tags/tagChanges';
 import { hasTag } from '../tags/tagNames';
 import { TagNameSheet } from '../tags/TagNameSheet';
 
@@ -17,7 +17,7 @@ export function useTagRename(tag: Tag, onRenamed: (tag: Tag) => void): () => Pro
   async function saveName(name: string): Promise<void> {
     await updateMatchingDreams({
       isMatch: (dream) => hasTag(dream, tag),
-      getChanges: (dream) => renameTagAndAssociation(dream, tag, name),
+      getChanges: (dream) => renameTag(dream, tag, name),
     });
     showToast(t('patterns.rename.done'));
     onRenamed({ kind: tag.kind, name });
@@ -27,7 +27,6 @@ export function useTagRename(tag: Tag, onRenamed: (tag: Tag) => void): () => Pro
     showDialog((close) => (
       <TagNameSheet
         title={t('patterns.rename.title')}
-        hint={t(`patterns.${tag.kind}.renameHint`)}
         tag={tag}
         excludedNames={[tag.name]}
         onSave={saveName}

@@ -11,7 +11,6 @@ import { TagSuggestions } from './TagSuggestions';
 
 interface TagNameSheetProps {
   title: string;
-  hint?: string;
   /** The tag to rename. Its `name` is empty for a new tag. */
   tag: Tag;
   /** Names that are not suggested. */
@@ -23,7 +22,6 @@ interface TagNameSheetProps {
 
 export function TagNameSheet({
   title,
-  hint,
   tag,
   excludedNames,
   onSave,
@@ -36,6 +34,7 @@ export function TagNameSheet({
     defaultValues: { name: tag.name },
   });
   const text = useWatch({ control, name: 'name' });
+  const isNewTag = tag.name === '';
 
   const submitName = handleSubmit(({ name }) =>
     onSave(collapseWhitespace(name)).then(onClose, showError),
@@ -50,7 +49,7 @@ export function TagNameSheet({
   function selectSuggestion(name: string): void {
     setValue('name', name, { shouldValidate: true });
     // A rename can merge two tags, so it waits for Save.
-    if (tag.name === '') {
+    if (isNewTag) {
       void submitName();
     }
   }
@@ -62,7 +61,7 @@ export function TagNameSheet({
         name="name"
         rules={{ validate: validateName }}
         label={t(`dreams.tags.${tag.kind}.name`)}
-        hint={hint}
+        hint={isNewTag ? undefined : t(`patterns.${tag.kind}.renameHint`)}
         autoFocus
         autoCapitalize="none"
         returnKeyType="done"

@@ -21,8 +21,16 @@ export function removeTag(dream: Dream, { kind, name }: Tag): Partial<Dream> {
   };
 }
 
+/** An image's association is renamed too, or Patterns would still count the old name. */
+export function renameTag(dream: Dream, tag: Tag, newName: string): Partial<Dream> {
+  const changes = replaceTagName(dream, tag, newName);
+  return tag.kind === 'images'
+    ? { ...changes, associations: renameAssociation(dream.associations, tag.name, newName) }
+    : changes;
+}
+
 /** A renamed tag becomes the user's own, so that a later interpretation keeps it. */
-export function renameTag(dream: Dream, { kind, name }: Tag, newName: string): Partial<Dream> {
+function replaceTagName(dream: Dream, { kind, name }: Tag, newName: string): Partial<Dream> {
   if (!dream[kind].some((otherName) => isSameName(otherName, name))) {
     return {};
   }
@@ -32,13 +40,6 @@ export function renameTag(dream: Dream, { kind, name }: Tag, newName: string): P
     [kind]: deduplicateNames(names),
     userTags: { ...dream.userTags, [kind]: deduplicateNames(userNames) },
   };
-}
-
-export function renameTagAndAssociation(dream: Dream, tag: Tag, newName: string): Partial<Dream> {
-  const changes = renameTag(dream, tag, newName);
-  return tag.kind === 'images'
-    ? { ...changes, associations: renameAssociation(dream.associations, tag.name, newName) }
-    : changes;
 }
 
 /**

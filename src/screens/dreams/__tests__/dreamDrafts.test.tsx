@@ -4,13 +4,19 @@ import { listDrafts } from '@/storage/draftRepository';
 import { setAppState } from '@tests/support/deviceState';
 import {
   addAssociation,
-  failDreamWrites,
   listStoredDreams,
   NARRATIVE_LABEL,
   renderDreamDetail,
   renderDreamEditor,
 } from '@tests/support/dreamSteps';
+import { DISK_FULL_MESSAGE, failTableWrites } from '@tests/support/failTableWrites';
 import { enterText, openTab, pressButton } from '@tests/support/interactions';
+import {
+  backgroundApp,
+  findBiometricFailure,
+  renderUnlockedApp,
+  unlockWithBiometrics,
+} from '@tests/support/lockSteps';
 
 async function closeEditor(buttonName: 'Back' | 'Save dream') {
   await pressButton(buttonName);
@@ -47,6 +53,39 @@ it('restores a draft after a relaunch', async () => {
 
   expect(await screen.findByLabelText(NARRATIVE_LABEL)).toHaveDisplayValue('A heron.');
   expect(screen.getByDisplayValue('My grandfather')).toBeOnTheScreen();
+});
+
+describe('when the app locks during writing', () => {
+  async function renderLockedEditor() {
+    const app = await renderUnlockedApp({ hasLock: true, isEncrypted: true });
+    await openTab('Dreams');
+    await pressButton('Record a dream');
+    await enterText(NARRATIVE_LABEL, 'A heron.');
+    backgroundApp();
+    await findBiometricFailure();
+    return app;
+  }
+
+  it('saves the text after Unlock', async () => {
+    const app = await renderLockedEditor();
+
+    await unlockWithBiometrics(app);
+    await closeEditor('Save dream');
+
+    expect(await listStoredDreams(app)).toMatchObject([{ narrative: 'A heron.' }]);
+  });
+
+  it('restores the draft after a relaunch', async () => {
+    const app = await renderLockedEditor();
+
+    app.relaunchApp();
+    await findBiometricFailure();
+    await unlockWithBiometrics(app);
+    await openTab('Dreams');
+    await pressButton('Record a dream');
+
+    expect(await screen.findByLabelText(NARRATIVE_LABEL)).toHaveDisplayValue('A heron.');
+  });
 });
 
 it('says that the text was kept on leaving', async () => {
@@ -93,10 +132,10 @@ it('leaves no draft after a save', async () => {
 
 it('keeps the draft after a failed save', async () => {
   const app = await renderDreamEditor();
-  await failDreamWrites(app, 'INSERT');
+  await failTableWrites(app, 'INSERT', 'dreams');
   await enterText(NARRATIVE_LABEL, 'A heron.');
   await pressButton('Save dream');
-  await screen.findByText(/storage is full/);
+  await screen.findByText(DISK_FULL_MESSAGE);
 
   await closeEditor('Back');
   await pressButton('Record a dream');

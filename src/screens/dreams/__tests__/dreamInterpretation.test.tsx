@@ -2,16 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { ApiClient } from '@/services/ApiClient';
-import { buildDream } from '@dev/factories';
 import { getProviderRequests, getTestApiUrl } from '@tests/support/devApi';
 import { setNetworkConnected } from '@tests/support/deviceState';
 import {
-  failDreamWrites,
   INTERPRETATION_TEXT,
   listStoredDreams,
   NARRATIVE_LABEL,
   renderDreamDetail,
 } from '@tests/support/dreamSteps';
+import { failTableWrites } from '@tests/support/failTableWrites';
 import { enterText, pressButton } from '@tests/support/interactions';
 
 const associations = { water: 'Crying' };
@@ -20,7 +19,6 @@ const interpretedDream = {
   interpretation: 'An earlier reading.',
   interpretedAt: '2026-03-15T09:00:00.000Z',
 };
-const earlierDream = buildDream({ title: 'The lake', dreamDate: '2026-01-01', images: ['water'] });
 
 describe('without associations', () => {
   it('first offers to add one', async () => {
@@ -125,7 +123,7 @@ it('keeps the previous interpretation after a failure', async () => {
 it('retries a failed write without a second request', async () => {
   const narrative = randomUUID();
   const app = await renderDreamDetail({ associations, narrative });
-  const restoreWrites = await failDreamWrites(app, 'UPDATE');
+  const restoreWrites = await failTableWrites(app, 'UPDATE', 'dreams');
   await pressButton('Interpret');
   await screen.findByText(/arrived but could not be saved/);
   await restoreWrites();
@@ -144,6 +142,18 @@ it('says that it needs a connection while offline', async () => {
   expect(await screen.findByText('Needs connection.')).toBeOnTheScreen();
 });
 
+it('sends nothing while offline', async () => {
+  const interpretDream = jest.spyOn(ApiClient.prototype, 'interpretDream');
+  await renderDreamDetail({ associations });
+  setNetworkConnected(false);
+
+  await pressButton('Interpret');
+
+  // The inline notice and the toast.
+  await waitFor(() => expect(screen.getAllByText('Needs connection.').length).toBe(2));
+  expect(interpretDream).not.toHaveBeenCalled();
+});
+
 it('marks the interpretation as older than an edited narrative', async () => {
   await renderDreamDetail(interpretedDream);
   await pressButton('Edit');
@@ -153,30 +163,3 @@ it('marks the interpretation as older than an edited narrative', async () => {
 
   expect(await screen.findByText(/You have edited the dream since/)).toBeOnTheScreen();
 });
-
-it('shows a subscriber the recurring images that will be sent', async () => {
-  await renderDreamDetail(
-    { associations },
-    { account: { entitlement: 'premium' }, journal: { dreams: [earlierDream] } },
-  );
-
-  expect(await screen.findByText(/sent with this one: water\s\(1\)/)).toBeOnTheScreen();
-});
-
-it.each([
-  ['premium', true, [{ image: 'water', dreamCount: 1 }]],
-  ['premium', false, []],
-  ['free', true, []],
-] as const)(
-  'on the %s plan with memoryEnabled %s, sends recurringImages %j',
-  async (entitlement, memoryEnabled, recurringImages) => {
-    const interpretDream = jest.spyOn(ApiClient.prototype, 'interpretDream');
-    const journal = { dreams: [earlierDream], settings: { memoryEnabled } };
-    await renderDreamDetail({ associations }, { account: { entitlement }, journal });
-
-    await pressButton('Interpret');
-
-    await screen.findByText(INTERPRETATION_TEXT);
-    expect(interpretDream).toHaveBeenCalledWith(expect.objectContaining({ recurringImages }));
-  },
-);

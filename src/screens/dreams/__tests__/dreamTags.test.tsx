@@ -2,11 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildDream } from '@dev/factories';
 import {
-  failDreamWrites,
   INTERPRETATION_TEXT,
   listStoredDreams,
   renderDreamDetail,
 } from '@tests/support/dreamSteps';
+import { DISK_FULL_MESSAGE, failTableWrites } from '@tests/support/failTableWrites';
 import { enterText, pressButton } from '@tests/support/interactions';
 
 async function addTheme(name: string) {
@@ -57,6 +57,19 @@ it('renames a tag', async () => {
   expect(screen.queryByLabelText('bird')).toBeNull();
 });
 
+it('renames an image together with its association', async () => {
+  const app = await renderDreamDetail({ images: ['bird'], associations: { bird: 'My father' } });
+  await pressButton('bird');
+  await pressButton('Rename in this dream');
+
+  await enterText('Image', 'heron');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Edit' });
+  const [dream] = await listStoredDreams(app);
+  expect(dream?.associations).toEqual({ heron: 'My father' });
+});
+
 it('removes a tag', async () => {
   const app = await renderDreamDetail({ images: ['bird', 'water'] });
 
@@ -79,11 +92,11 @@ it('opens the history of a tag', async () => {
 
 it('keeps the typed name after a failed write', async () => {
   const app = await renderDreamDetail();
-  await failDreamWrites(app, 'UPDATE');
+  await failTableWrites(app, 'UPDATE', 'dreams');
 
   await addTheme('old grief');
 
-  await screen.findByText(/storage is full/);
+  await screen.findByText(DISK_FULL_MESSAGE);
   expect(screen.getByLabelText('Theme')).toHaveDisplayValue('old grief');
 });
 

@@ -6,7 +6,7 @@ import { buildDream } from '@dev/factories';
 import { freezeClock } from '@tests/support/clock';
 import { createTestDependencies } from '@tests/support/createTestDependencies';
 import { setNetworkConnected } from '@tests/support/deviceState';
-import { renderDreamList } from '@tests/support/dreamSteps';
+import { NARRATIVE_LABEL, renderDreamList } from '@tests/support/dreamSteps';
 import { enterText, pressButton, pressControl } from '@tests/support/interactions';
 
 beforeEach(() => freezeClock(new Date(2026, 2, 30, 7)));
@@ -68,6 +68,15 @@ it('offers all dreams when the period has none', async () => {
   await pressButton('Show all dreams');
 
   expect(await screen.findByLabelText('duty: 1 dream')).toBeOnTheScreen();
+});
+
+it('offers to record a dream when the journal has none', async () => {
+  await renderOfflinePatterns([]);
+  await screen.findByText('Patterns appear as you record dreams.');
+
+  await pressButton('Record a dream');
+
+  expect(await screen.findByLabelText(NARRATIVE_LABEL)).toBeOnTheScreen();
 });
 
 it('says how to get a chart when no dream has tags', async () => {
