@@ -11,6 +11,7 @@ const WORD_INTERVAL_MS = 250;
 export class FakeSpeechRecognizer implements SpeechRecognizer {
   languageTags: Partial<Record<Locale, string>> = {
     en: 'en-US',
+    mk: 'mk-MK',
     it: 'it-IT',
     es: 'es-ES',
     de: 'de-DE',

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components';
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 
 import { RecordingPulse } from './RecordingPulse';
 import { useDictation, type DictationTarget } from './useDictation';
@@ -15,10 +16,10 @@ export function DictationButton(target: DictationTarget): ReactNode {
     return null;
   }
   return (
-    <View>
+    <View style={styles.container}>
       {isRecording && <RecordingPulse />}
       <IconButton
-        icon={isRecording ? 'square' : 'mic'}
+        icon={isRecording ? 'pause' : 'mic'}
         variant={isRecording ? 'danger' : 'text'}
         accessibilityLabel={t(isRecording ? 'dictation.stop' : 'dictation.start')}
         disabled={target.disabled}
@@ -27,3 +28,8 @@ export function DictationButton(target: DictationTarget): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the pulse.
+  container: { marginRight: spacing.sm },
+});

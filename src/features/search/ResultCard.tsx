@@ -28,7 +28,7 @@ interface ResultCardProps {
 export const ResultCard = memo(function ResultCard({ result, terms }: ResultCardProps): ReactNode {
   const { t, formatDate } = useTranslation();
   const { colors } = useTheme();
-  const openResult = useResultOpener();
+  const openResult = useResultOpener(terms);
   const { kind, date, title, fields, isAiGenerated, personaId } = result.document;
   const excerptField = result.field ?? fields[0];
   return (

@@ -66,6 +66,11 @@ function findAnchorIndex(text: string, terms: string[]): number {
   return indexes.find((index) => index !== -1) ?? 0;
 }
 
+/** Returns how far into `text` the match of its excerpt lies, from 0 to 1. */
+export function getMatchFraction(text: string, terms: string[]): number {
+  return findAnchorIndex(text, terms) / text.split(/\s+/).length;
+}
+
 /** Returns a highlighted part of `text`, on one line, that starts shortly before a match. */
 export function buildExcerpt(text: string, terms: string[]): TextSegment[] {
   const words = text.trim().split(/\s+/);

@@ -53,12 +53,12 @@ export function buildDreamDocuments(dream: Dream): SearchDocument[] {
   const day = parseCalendarDate(dream.dreamDate);
   // An instant within the dream's date that preserves the order of the dream list.
   const date = clamp(new Date(dream.createdAt), { start: startOfDay(day), end: endOfDay(day) });
+  const associations = Object.entries(dream.associations).map((entry) =>
+    entry.filter(Boolean).join(': '),
+  );
   const fields: SearchField[] = [
     { section: 'narrative', text: dream.narrative },
-    ...Object.entries(dream.associations).map((entry): SearchField => ({
-      section: 'associations',
-      text: entry.filter(Boolean).join(' · '),
-    })),
+    { section: 'associations', text: associations.join(' · ') },
     { section: 'tags', text: [...dream.images, ...dream.themes].join(' · ') },
   ];
   const documents: SearchDocument[] = [
