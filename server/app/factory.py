@@ -12,6 +12,7 @@ from app.ai_routes import ai_router
 from app.auth.cleanup import run_periodic_cleanup
 from app.context import AppContext, ServerDependencies
 from app.core.address_limit import create_address_limit
+from app.core.cache_control import NoStoreMiddleware
 from app.core.database import create_database_engine
 from app.core.error_handlers import register_error_handlers
 from app.core.errors import InvalidRequestError, ServiceUnavailableError, describe_errors
@@ -54,6 +55,7 @@ def create_app(settings: Settings, dependencies: ServerDependencies) -> FastAPI:
     )
     app.state.enforce_address_limit = create_address_limit(settings.auth_address_limit)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     app.include_router(health_router)
     app.include_router(account_router)
