@@ -16,7 +16,7 @@ from app.subscriptions.store_requests import (
     send_store_request,
 )
 from app.subscriptions.store_settings import AppleSettings
-from app.subscriptions.verifier import VerifiedPurchase
+from app.subscriptions.verifier import PRODUCT_ID, VerifiedPurchase
 
 API_TOKEN_LIFETIME = timedelta(minutes=5)
 
@@ -106,7 +106,7 @@ class ApplePurchaseVerifier:
             for group in response.data
             for status in group.last_transactions
             if status.signed_transaction_info.bundle_id == self._settings.apple_bundle_id
-            and status.signed_transaction_info.product_id == self._settings.subscription_product_id
+            and status.signed_transaction_info.product_id == PRODUCT_ID
         ]
         if not statuses:
             raise PurchaseInvalidError

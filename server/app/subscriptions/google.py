@@ -17,7 +17,7 @@ from app.subscriptions.store_requests import (
     send_store_request,
 )
 from app.subscriptions.store_settings import GoogleSettings, read_service_account_key
-from app.subscriptions.verifier import VerifiedPurchase
+from app.subscriptions.verifier import PRODUCT_ID, VerifiedPurchase
 
 OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 OAUTH_GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
@@ -58,7 +58,6 @@ class SubscriptionPurchase(ApiModel):
 
 class GooglePurchaseVerifier:
     def __init__(self, settings: GoogleSettings, api_url: str) -> None:
-        self._product_id = settings.subscription_product_id
         self._key = read_service_account_key(settings.google_service_account_file)
         self._purchases_url = (
             f"{api_url}/androidpublisher/v3/applications/{settings.google_package_name}/purchases"
@@ -73,7 +72,7 @@ class GooglePurchaseVerifier:
         if response.status_code in INVALID_PURCHASE_STATUSES:
             raise PurchaseInvalidError
         purchase = parse_store_response(response, SubscriptionPurchase)
-        line_items = [item for item in purchase.line_items if item.product_id == self._product_id]
+        line_items = [item for item in purchase.line_items if item.product_id == PRODUCT_ID]
         if not line_items:
             raise PurchaseInvalidError
         has_access = purchase.subscription_state in ACCESS_STATES
@@ -87,7 +86,7 @@ class GooglePurchaseVerifier:
         )
 
     async def acknowledge_purchase(self, purchase_token: str) -> None:
-        path = f"subscriptions/{self._product_id}/tokens/{purchase_token}:acknowledge"
+        path = f"subscriptions/{PRODUCT_ID}/tokens/{purchase_token}:acknowledge"
         require_success(await self._call_api("POST", path, body={}))
 
     async def _call_api(self, method: str, path: str, body: object = None) -> httpx.Response:

@@ -33,17 +33,13 @@ def _validate_service_account_file(path: Path) -> Path:
     return path
 
 
-class StoreSettings(EnvironmentSettings):
-    subscription_product_id: str = "umbral_premium_monthly"
-
-
-class AppleSettings(StoreSettings):
+class AppleSettings(EnvironmentSettings):
     apple_bundle_id: str
     apple_issuer_id: str
     apple_key_id: str
     apple_private_key_file: Annotated[FilePath, AfterValidator(_validate_pem_file)]
 
 
-class GoogleSettings(StoreSettings):
+class GoogleSettings(EnvironmentSettings):
     google_package_name: str
     google_service_account_file: Annotated[FilePath, AfterValidator(_validate_service_account_file)]

@@ -2,10 +2,10 @@
 
 import os
 
-from app.core.settings import load_settings
+from app.core.settings import EnvironmentSettings, load_settings
 from app.subscriptions.apple import ApplePurchaseVerifier
 from app.subscriptions.google import GooglePurchaseVerifier
-from app.subscriptions.store_settings import AppleSettings, GoogleSettings, StoreSettings
+from app.subscriptions.store_settings import AppleSettings, GoogleSettings
 from app.subscriptions.verifier import PurchaseVerifier, Store
 
 APPLE_PRODUCTION_URL = "https://api.storekit.apple.com"
@@ -25,6 +25,6 @@ def create_purchase_verifiers() -> dict[Store, PurchaseVerifier]:
     return verifiers
 
 
-def _has_any_credential(settings_class: type[StoreSettings]) -> bool:
+def _has_any_credential(settings_class: type[EnvironmentSettings]) -> bool:
     fields = settings_class.model_fields.items()
     return any(os.environ.get(name.upper()) for name, field in fields if field.is_required())

@@ -7,6 +7,9 @@ from uuid import UUID
 
 from typing_extensions import TypeAliasType
 
+# The subscription's ID in both stores. The app's createStoreBilling.ts has the same value.
+PRODUCT_ID = "umbral_premium_monthly"
+
 Store = TypeAliasType("Store", Literal["apple", "google"])
 
 
