@@ -45,3 +45,23 @@ test('first run', async ({ app, page, t }) => {
   await page.getByRole('radio', { name: 'Italiano' }).waitFor();
   await app.captureScreen('auth-language');
 });
+
+test('second account', async ({ app, page, t }) => {
+  const email = `ben.${randomUUID().slice(0, 4)}@example.com`;
+  await app.openSignedInApp();
+  await app.openTab('Settings');
+  await app.pressButton('auth.signOut.action');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('auth.signOut.action') })
+    .click();
+  await app.enterText('auth.fields.email', email);
+  await app.pressButton('auth.signIn.submit.code');
+  await app.enterText('auth.code.label', await getEmailedCode(email));
+
+  await app.enterText('auth.fields.birthYear', '2020');
+  await app.captureScreen('auth-birth-year');
+  await app.pressButton('auth.ageGate.createAccount');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.captureScreen('auth-birth-year-underage');
+});

@@ -47,6 +47,7 @@ export function SessionProvider({ initialToken, children }: SessionProviderProps
         // The server returns the email normalized, so each spelling opens the same journal.
         await updatePreferences({
           account,
+          birthYear: null,
           activeJournalId: await crypto.hashSha256(account.email),
         });
         setHasToken(true);

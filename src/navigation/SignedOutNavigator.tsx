@@ -16,10 +16,10 @@ const Stack = createStackNavigator<SignedOutRoutes>();
 
 /** The age gate's routes exist only until it has passed, and the sign-in routes only after. */
 export function SignedOutNavigator(): ReactNode {
-  const { birthYear } = usePreferences().preferences;
+  const { hasPassedAgeGate } = usePreferences().preferences;
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
-      {birthYear === null ? (
+      {!hasPassedAgeGate ? (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="AgeGate" component={AgeGateScreen} />

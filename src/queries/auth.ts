@@ -3,7 +3,6 @@ import { getCalendars } from 'expo-localization';
 import { useRef } from 'react';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
-import { usePreferences } from '@/contexts/PreferencesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useTranslation } from '@/i18n';
 import { ApiClient } from '@/services/ApiClient';
@@ -11,7 +10,7 @@ import type { Account, ApiSchemas, Locale } from '@/types/api';
 
 import { useAccountMutation } from './account';
 
-type Credentials = Pick<ApiSchemas['VerifyRequest'], 'email' | 'code' | 'password'>;
+type Credentials = Pick<ApiSchemas['VerifyRequest'], 'email' | 'code' | 'password' | 'birthYear'>;
 type SessionResponse = ApiSchemas['SessionResponse'];
 
 /** `newPassword` becomes the account's password once `code` is accepted. */
@@ -26,18 +25,13 @@ export function useRequestCodeMutation(): UseMutationResult<void, Error, string>
 export function useSignInMutation(): UseMutationResult<void, Error, SignInRequest> {
   const { apiUrl } = useDependencies();
   const { api, startSession } = useSession();
-  const { preferences } = usePreferences();
   const { locale } = useTranslation();
   // A code works once, so a retry after a later step failed reuses the session that it created.
   const sessionsByCode = useRef(new Map<string, SessionResponse>());
 
   async function verifyCredentials(credentials: Credentials): Promise<SessionResponse> {
-    const birthYear = preferences.account?.birthYear ?? preferences.birthYear;
-    if (birthYear === null) {
-      throw new Error('birthYear is null: the age gate must pass before sign-in.');
-    }
     const timeZone = getCalendars()[0].timeZone ?? 'UTC';
-    const session = await api.verifyCredentials({ ...credentials, birthYear, locale, timeZone });
+    const session = await api.verifyCredentials({ ...credentials, locale, timeZone });
     if (credentials.code) {
       sessionsByCode.current.set(credentials.code, session);
     }

@@ -10,6 +10,8 @@ export const AI_REQUEST_TIMEOUT_MS = 100_000;
 
 /** One method per route. Every failure is thrown as an `ApiError`. */
 export class ApiClient {
+  private consentedProvider: string | undefined;
+
   constructor(
     private readonly baseUrl: string,
     private token: string | null,
@@ -31,6 +33,20 @@ export class ApiClient {
       this.token = null;
       this.onTokenRejected?.();
     }
+  }
+
+  /** AI requests carry `providerName`, and the server refuses them if it now uses another. */
+  setConsentedProvider(providerName: string): void {
+    this.consentedProvider = providerName;
+  }
+
+  buildUrl(path: string, params: Record<string, string | undefined>): string {
+    return axios.getUri({ baseURL: this.baseUrl, url: path, params });
+  }
+
+  buildStreamUrl(): string {
+    const { consentedProvider } = this;
+    return this.buildUrl('/chat/stream', { consentedProvider }).replace(/^http/, 'ws');
   }
 
   requestCode(data: ApiSchemas['RequestCodeRequest']): Promise<void> {
@@ -91,7 +107,8 @@ export class ApiClient {
   }
 
   private sendAiRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
-    return this.sendRequest({ method: 'POST', timeout: AI_REQUEST_TIMEOUT_MS, ...config });
+    const params = { consentedProvider: this.consentedProvider };
+    return this.sendRequest({ method: 'POST', timeout: AI_REQUEST_TIMEOUT_MS, params, ...config });
   }
 
   private async sendRequest<Result>({ data, ...config }: AxiosRequestConfig): Promise<Result> {

@@ -7,6 +7,7 @@ const MESSAGE_KEYS: Partial<Record<ApiErrorCode, TranslationKey>> = {
   timeout: 'errors.timeout',
   provider_timeout: 'errors.timeout',
   provider_refused: 'errors.refused',
+  provider_changed: 'errors.providerChanged',
   unauthorized: 'errors.unauthorized',
 };
 

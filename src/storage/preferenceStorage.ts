@@ -9,6 +9,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   theme: 'system',
   locale: null,
   crisisRegion: null,
+  hasPassedAgeGate: false,
   birthYear: null,
   activeJournalId: null,
   account: null,

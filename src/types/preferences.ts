@@ -9,7 +9,8 @@ export interface Preferences {
   locale: Locale | null;
   /** An ISO 3166 region code. Null until the user confirms one. */
   crisisRegion: string | null;
-  /** Stored only once the age gate has passed. */
+  hasPassedAgeGate: boolean;
+  /** The year entered at the age gate. Sign-in clears it, so that no other account inherits it. */
   birthYear: number | null;
   /** Decides which journal opens. Only sign-out and account deletion clear it. */
   activeJournalId: string | null;

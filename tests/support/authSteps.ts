@@ -20,6 +20,7 @@ export function createUniqueEmail() {
 export async function renderSignInScreen(preferences: Partial<Preferences> = {}) {
   const dependencies = createTestDependencies();
   await savePreferences(dependencies.preferenceStore, {
+    hasPassedAgeGate: true,
     birthYear: 1990,
     locale: 'en',
     ...preferences,
@@ -30,6 +31,12 @@ export async function renderSignInScreen(preferences: Partial<Preferences> = {})
 export async function submitBirthYear(birthYear: string) {
   await enterText('Birth year', birthYear);
   await pressButton('Continue');
+}
+
+/** Answers the question that a new account gets after another account has used the phone. */
+export async function submitNewAccountBirthYear(birthYear: string) {
+  await enterText('Birth year', birthYear);
+  await pressButton('Create account');
 }
 
 export async function requestCode(email: string) {

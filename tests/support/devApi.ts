@@ -34,7 +34,7 @@ export function buildSignedInStorage(
   const preferences: Partial<Preferences> = {
     locale: 'en',
     crisisRegion: 'US',
-    birthYear: account.birthYear,
+    hasPassedAgeGate: true,
     activeJournalId: journalId,
     account,
     ...overrides,

@@ -5,7 +5,7 @@ import secrets
 from datetime import timedelta
 from typing import Literal
 
-from sqlalchemy import update
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from app.auth.email_limits import EmailLimit, enforce_email_limits, reset_email_limit
@@ -42,25 +42,40 @@ async def issue_code(context: AppContext, email: str, purpose: CodePurpose) -> s
     return code
 
 
-async def consume_code(context: AppContext, email: str, purpose: CodePurpose, code: str) -> None:
-    """Delete the code of `email` if it equals `code`, or raise InvalidCredentialsError."""
+async def check_code(context: AppContext, email: str, purpose: CodePurpose, code: str) -> None:
+    """Count a failed attempt and raise InvalidCredentialsError, unless `code` is valid."""
     code_hash = compute_keyed_hash(context.settings, email, purpose, code)
-    count_attempt = (
-        update(EmailCode)
+    query = (
+        select(EmailCode)
         .where(
             EmailCode.email_hash == compute_keyed_hash(context.settings, email),
             EmailCode.expires_at > context.get_current_time(),
             EmailCode.attempt_count < MAX_CODE_ATTEMPTS,
         )
-        .values(attempt_count=EmailCode.attempt_count + 1)
-        .returning(EmailCode)
+        # The row lock holds concurrent guesses to MAX_CODE_ATTEMPTS.
+        .with_for_update()
     )
     async with context.session_factory.begin() as session:
-        stored = await session.scalar(count_attempt)
-        is_valid = stored is not None and hmac.compare_digest(stored.code_hash, code_hash)
-        if is_valid:
-            await session.delete(stored)
+        if stored_code := await session.scalar(query):
+            if hmac.compare_digest(stored_code.code_hash, code_hash):
+                return
+            stored_code.attempt_count += 1
     # Raised after the commit, because a rollback would discard the attempt count.
-    if not is_valid:
-        raise InvalidCredentialsError
+    raise InvalidCredentialsError
+
+
+async def consume_code(context: AppContext, email: str, purpose: CodePurpose, code: str) -> None:
+    """Check `code` and delete it. Among concurrent calls with one code, only one succeeds."""
+    await check_code(context, email, purpose, code)
+    statement = (
+        delete(EmailCode)
+        .filter_by(
+            email_hash=compute_keyed_hash(context.settings, email),
+            code_hash=compute_keyed_hash(context.settings, email, purpose, code),
+        )
+        .returning(EmailCode.email_hash)
+    )
+    async with context.session_factory.begin() as session:
+        if await session.scalar(statement) is None:
+            raise InvalidCredentialsError
     await reset_email_limit(context, email, RESEND_LIMIT)

@@ -17,3 +17,9 @@ class UnderageError(ApiError):
     status_code = 403
     code = "underage"
     message = "birthYear must be at least 18 years before the current year."
+
+
+class BirthYearRequiredError(ApiError):
+    status_code = 400
+    code = "birth_year_required"
+    message = "A new account requires birthYear. The code is still valid."

@@ -3,7 +3,12 @@ from fastapi import APIRouter, BackgroundTasks
 from app.auth import service
 from app.auth.code_emails import send_code
 from app.auth.dependencies import CurrentAuthSession
-from app.auth.errors import InvalidCredentialsError, UnauthorizedError, UnderageError
+from app.auth.errors import (
+    BirthYearRequiredError,
+    InvalidCredentialsError,
+    UnauthorizedError,
+    UnderageError,
+)
 from app.auth.schemas import RequestCodeRequest, SessionResponse, VerifyRequest
 from app.auth.tokens import revoke_session
 from app.context import Context
@@ -28,7 +33,9 @@ async def request_code(
 @router.post(
     "/verify",
     dependencies=[ADDRESS_LIMIT],
-    responses=describe_errors(InvalidCredentialsError, UnderageError, RateLimitedError),
+    responses=describe_errors(
+        BirthYearRequiredError, InvalidCredentialsError, UnderageError, RateLimitedError
+    ),
 )
 async def verify_credentials(context: Context, body: VerifyRequest) -> SessionResponse:
     return await service.sign_in(context, body)

@@ -14,12 +14,15 @@ class RequestCodeRequest(ApiModel):
 
 
 class VerifyRequest(ApiModel):
-    """Exactly one of `code` and `password` is required. Only a code can create an account."""
+    """Exactly one of `code` and `password` is required.
+
+    Only a code can create an account, and only a new account requires `birthYear`.
+    """
 
     email: Email
     code: Code | None = None
     password: Password | None = None
-    birth_year: Annotated[int, Field(ge=1900, le=9999)]
+    birth_year: Annotated[int, Field(ge=1900, le=9999)] | None = None
     locale: Locale
     time_zone: Annotated[str, Field(description="An IANA name. An unknown name means UTC.")]
 

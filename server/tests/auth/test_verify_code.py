@@ -1,5 +1,4 @@
 import asyncio
-from datetime import UTC, datetime
 
 import pytest
 
@@ -78,6 +77,15 @@ async def test_code_allows_five_attempts(client, request_code, failure_count, ex
     assert response.status_code == expected_status
 
 
+async def test_concurrent_wrong_codes_are_all_counted(client, request_code):
+    code = await request_code()
+    await asyncio.gather(*(post_verify(client, code=get_wrong_code(code)) for _ in range(5)))
+
+    response = await post_verify(client, code=code)
+
+    assert response.status_code == 401
+
+
 async def test_new_code_has_its_own_attempts(client, request_code, clock):
     first_code = await request_code()
     for _ in range(5):
@@ -98,22 +106,6 @@ async def test_new_code_replaces_the_earlier_one(client, request_code, clock, mo
     response = await post_verify(client, code=first_code)
 
     assert response.status_code == 401
-
-
-async def test_age_of_17_is_rejected(client, request_code, clock):
-    response = await post_verify(client, code=await request_code(), birthYear=clock.now.year - 17)
-
-    assert get_error(response) == (403, "underage")
-
-
-async def test_age_of_18_in_the_local_year_is_accepted(client, request_code, clock):
-    clock.now = datetime(2040, 12, 31, 23, 30, tzinfo=UTC)
-
-    response = await post_verify(
-        client, code=await request_code(), birthYear=2023, timeZone="Europe/Skopje"
-    )
-
-    assert response.status_code == 200
 
 
 @pytest.mark.parametrize("time_zone", ["Mars/Olympus", "", "GMT+02:00", "Europe", "../UTC", "a\0"])

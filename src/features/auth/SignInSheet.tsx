@@ -4,10 +4,10 @@ import { Sheet, ThemedText } from '@/components';
 import { useAccount, useSession } from '@/contexts/SessionContext';
 import { useTranslation } from '@/i18n';
 
-import { CodeForm } from './CodeForm';
-import { CurrentPasswordField } from './CurrentPasswordField';
+import { CodeForm } from './code/CodeForm';
+import { CurrentPasswordField } from './form/CurrentPasswordField';
+import { SubmitButton } from './form/SubmitButton';
 import { SignInMethodChips } from './SignInMethodChips';
-import { SubmitButton } from './SubmitButton';
 import { useSignIn } from './useSignIn';
 import { useSignInForm } from './useSignInForm';
 

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useDialogs, useToasts } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { useSession } from '@/contexts/SessionContext';
 import { useUpdateUserSettingsMutation } from '@/queries/userSettings';
 import { loadPreferences } from '@/storage/preferenceStorage';
 import { getUserSettings } from '@/storage/userRepository';
@@ -15,6 +16,7 @@ import { AiConsentSheet } from './AiConsentSheet';
  */
 export function useAiConsentPrompt(): () => Promise<boolean> {
   const { preferenceStore } = useDependencies();
+  const { api } = useSession();
   const database = useDatabase();
   const { showDialog } = useDialogs();
   const { showError } = useToasts();
@@ -27,20 +29,22 @@ export function useAiConsentPrompt(): () => Promise<boolean> {
       if (account === null) {
         return false;
       }
+      const providerName = account.modelProviderName;
       const { aiConsentProvider } = await database.runTransaction(getUserSettings);
-      if (aiConsentProvider === account.modelProviderName) {
-        return true;
+      if (aiConsentProvider !== providerName) {
+        const hasAgreed = await showDialog<boolean>((close) => (
+          <AiConsentSheet providerName={providerName} onClose={close} />
+        ));
+        if (!hasAgreed) {
+          return false;
+        }
+        await updateUserSettings({ aiConsentProvider: providerName });
       }
-      const hasAgreed = await showDialog<boolean>((close) => (
-        <AiConsentSheet providerName={account.modelProviderName} onClose={close} />
-      ));
-      if (hasAgreed) {
-        await updateUserSettings({ aiConsentProvider: account.modelProviderName });
-      }
-      return hasAgreed;
+      api.setConsentedProvider(providerName);
+      return true;
     } catch (error) {
       showError(error);
       return false;
     }
-  }, [database, preferenceStore, showDialog, showError, updateUserSettings]);
+  }, [api, database, preferenceStore, showDialog, showError, updateUserSettings]);
 }

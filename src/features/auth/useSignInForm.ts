@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useAuthForm, type AuthForm } from './useAuthForm';
-import { useCodeRequest, type CodeRequest } from './useCodeRequest';
+import { useCodeRequest, type CodeRequest } from './code/useCodeRequest';
+import { useAuthForm, type AuthForm } from './form/useAuthForm';
 import { useSignIn } from './useSignIn';
 
 export const SIGN_IN_METHODS = ['code', 'password'] as const;
@@ -31,5 +31,5 @@ export function useSignInForm({ initialEmail, onCodeSent }: SignInFormOptions): 
     onSubmit: ({ email, password }) =>
       method === 'code' ? requestCode(email, () => onCodeSent(email)) : signIn({ email, password }),
   });
-  return { ...form, method, setMethod, skipRequest };
+  return { ...form, method, setMethod, skipRequest: method === 'code' ? skipRequest : undefined };
 }

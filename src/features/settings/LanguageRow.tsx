@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ActionRow, Sheet, useDialogs, useToasts } from '@/components';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { LANGUAGE_NAMES, LanguageOptions } from '@/features/auth/LanguageOptions';
+import { LANGUAGE_NAMES, LanguageOptions } from '@/features/auth/firstRun/LanguageOptions';
 import { useTranslation } from '@/i18n';
 import type { Locale } from '@/types/api';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useToasts } from '@/components';
 import { useAccount } from '@/contexts/SessionContext';
-import { useAuthForm, type AuthForm } from '@/features/auth/useAuthForm';
-import { useCodeRequest, type CodeRequest } from '@/features/auth/useCodeRequest';
+import { useCodeRequest, type CodeRequest } from '@/features/auth/code/useCodeRequest';
+import { useAuthForm, type AuthForm } from '@/features/auth/form/useAuthForm';
 import { useSignInPrompt } from '@/features/auth/useSignInPrompt';
 import { useTranslation } from '@/i18n';
 import { useSetPasswordMutation } from '@/queries/auth';

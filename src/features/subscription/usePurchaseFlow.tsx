@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button, Dialog, useDialogs, useToasts } from '@/components';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 
 import { usePlan } from './usePlan';
@@ -26,7 +27,6 @@ export function usePurchaseFlow({ promptSignIn, onSubscribed }: PurchaseFlowOpti
   const { showDialog } = useDialogs();
   const { showToast, showError } = useToasts();
   const purchase = usePurchaseMutation();
-  const isRunning = useRef(false);
   const { entitlement } = usePlan();
   const [initialEntitlement] = useState(entitlement);
   // The plan can also arrive by itself, when a pending payment is approved.
@@ -55,17 +55,12 @@ export function usePurchaseFlow({ promptSignIn, onSubscribed }: PurchaseFlowOpti
     ));
   }
 
-  async function runAction(action: PurchaseAction): Promise<void> {
-    if (isRunning.current) {
-      return;
-    }
-    isRunning.current = true;
+  const runAction = useSingleFlight(async (action: PurchaseAction) => {
     const outcome = (await promptSignIn()) && (await purchase.mutateAsync(action).catch(showError));
-    isRunning.current = false;
     if (outcome && outcome !== 'subscribed' && outcome !== 'cancelled') {
       await explainProblem(outcome);
     }
-  }
+  });
 
   return { runningAction: purchase.isPending ? purchase.variables : null, runAction };
 }

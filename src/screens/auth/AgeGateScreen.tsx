@@ -1,30 +1,26 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { Button, FormField, Screen, ScrollContent, useToasts } from '@/components';
+import { Button, FormHeading, Screen, ScrollContent, useToasts } from '@/components';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { checkBirthYear } from '@/features/auth/checkBirthYear';
-import { FormHeading } from '@/features/auth/FormHeading';
+import { BirthYearField } from '@/features/auth/age/BirthYearField';
+import { checkBirthYear } from '@/features/auth/age/checkBirthYear';
 import { useTranslation } from '@/i18n';
 import type { SignedOutRouteProps } from '@/navigation/routes/signedOut';
-import { textStyles } from '@/theme';
 
 export function AgeGateScreen({ navigation }: SignedOutRouteProps<'AgeGate'>): ReactNode {
   const { t } = useTranslation();
   const { showError } = useToasts();
   const { updatePreferences } = usePreferences();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { birthYear: '' } });
+  const { control, handleSubmit } = useForm({ defaultValues: { birthYear: '' } });
 
   const submitForm = handleSubmit(({ birthYear }) => {
-    switch (checkBirthYear(birthYear, new Date().getFullYear())) {
-      case 'invalid':
-        return setError('birthYear', { message: t('auth.errors.invalidBirthYear') });
-      case 'underage':
-        Keyboard.dismiss();
-        return navigation.navigate('AgeRestriction', { birthYear });
-      case 'adult':
-        return updatePreferences({ birthYear: Number(birthYear) }).catch(showError);
+    if (checkBirthYear(birthYear, new Date().getFullYear()) === 'adult') {
+      updatePreferences({ hasPassedAgeGate: true, birthYear: Number(birthYear) }).catch(showError);
+    } else {
+      Keyboard.dismiss();
+      navigation.navigate('AgeRestriction', { birthYear });
     }
   });
 
@@ -36,24 +32,8 @@ export function AgeGateScreen({ navigation }: SignedOutRouteProps<'AgeGate'>): R
           title={t('auth.ageGate.title')}
           message={t('auth.ageGate.message')}
         />
-        <FormField
-          control={control}
-          name="birthYear"
-          label={t('auth.fields.birthYear')}
-          placeholder={t('auth.fields.birthYearPlaceholder')}
-          autoFocus
-          inputMode="numeric"
-          maxLength={4}
-          onSubmitEditing={() => submitForm()}
-          style={styles.year}
-        />
+        <BirthYearField control={control} onSubmitEditing={() => submitForm()} />
       </ScrollContent>
     </Screen>
   );
 }
-
-const { fontFamily, fontSize, fontVariant } = textStyles.title;
-
-const styles = StyleSheet.create({
-  year: { fontFamily, fontSize, fontVariant, letterSpacing: 6, textAlign: 'center' },
-});

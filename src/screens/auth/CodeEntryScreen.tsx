@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CodeEntry } from '@/features/auth/CodeEntry';
+import { CodeEntry } from '@/features/auth/code/CodeEntry';
 import { useSignIn } from '@/features/auth/useSignIn';
 import type { SignedOutRouteProps } from '@/navigation/routes/signedOut';
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, RowGroup, Screen, ScrollContent, useToasts } from '@/components';
+import { Button, FormHeading, RowGroup, Screen, ScrollContent, useToasts } from '@/components';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { FormHeading } from '@/features/auth/FormHeading';
-import { JournalLocationRow } from '@/features/auth/JournalLocationRow';
-import { LanguageOptions } from '@/features/auth/LanguageOptions';
+import { JournalLocationRow } from '@/features/auth/firstRun/JournalLocationRow';
+import { LanguageOptions } from '@/features/auth/firstRun/LanguageOptions';
 import { CrisisRegionRow } from '@/features/safety/CrisisRegionRow';
 import { useCrisisRegion } from '@/features/safety/useCrisisRegion';
 import { useTranslation } from '@/i18n';

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Screen, ScrollContent } from '@/components';
-import { EmailField } from '@/features/auth/EmailField';
-import { FormHeading } from '@/features/auth/FormHeading';
-import { NewPasswordFields } from '@/features/auth/NewPasswordFields';
-import { SubmitButton } from '@/features/auth/SubmitButton';
+import { FormHeading, Screen, ScrollContent } from '@/components';
+import { useCodeRequest } from '@/features/auth/code/useCodeRequest';
+import { EmailField } from '@/features/auth/form/EmailField';
+import { NewPasswordFields } from '@/features/auth/form/NewPasswordFields';
+import { SubmitButton } from '@/features/auth/form/SubmitButton';
+import { useAuthForm } from '@/features/auth/form/useAuthForm';
 import { TermsNotice } from '@/features/auth/TermsNotice';
-import { useAuthForm } from '@/features/auth/useAuthForm';
-import { useCodeRequest } from '@/features/auth/useCodeRequest';
 import { useTranslation } from '@/i18n';
 import type { SignedOutRouteProps } from '@/navigation/routes/signedOut';
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Screen, ScrollContent } from '@/components';
-import { CurrentPasswordField } from '@/features/auth/CurrentPasswordField';
-import { EmailField } from '@/features/auth/EmailField';
-import { FormHeading } from '@/features/auth/FormHeading';
+import { Button, FormHeading, Screen, ScrollContent } from '@/components';
+import { CurrentPasswordField } from '@/features/auth/form/CurrentPasswordField';
+import { EmailField } from '@/features/auth/form/EmailField';
+import { SubmitButton } from '@/features/auth/form/SubmitButton';
 import { SignInMethodChips } from '@/features/auth/SignInMethodChips';
-import { SubmitButton } from '@/features/auth/SubmitButton';
 import { TermsNotice } from '@/features/auth/TermsNotice';
 import { useSignInForm } from '@/features/auth/useSignInForm';
 import { CrisisButton } from '@/features/safety/CrisisButton';

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Screen, ScrollContent, ThemedText } from '@/components';
-import { WelcomeEclipse } from '@/features/auth/WelcomeEclipse';
+import { WelcomeEclipse } from '@/features/auth/firstRun/WelcomeEclipse';
 import { CrisisLink } from '@/features/safety/CrisisLink';
 import { useTranslation } from '@/i18n';
 import type { SignedOutRouteProps } from '@/navigation/routes/signedOut';

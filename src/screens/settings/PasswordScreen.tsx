@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Button, Screen, ScrollContent } from '@/components';
+import { Button, FormHeading, Screen, ScrollContent } from '@/components';
 import { useAccount } from '@/contexts/SessionContext';
-import { CodeEntry } from '@/features/auth/CodeEntry';
-import { CurrentPasswordField } from '@/features/auth/CurrentPasswordField';
-import { FormHeading } from '@/features/auth/FormHeading';
-import { NewPasswordFields } from '@/features/auth/NewPasswordFields';
-import { SubmitButton } from '@/features/auth/SubmitButton';
+import { CodeEntry } from '@/features/auth/code/CodeEntry';
+import { CurrentPasswordField } from '@/features/auth/form/CurrentPasswordField';
+import { NewPasswordFields } from '@/features/auth/form/NewPasswordFields';
+import { SubmitButton } from '@/features/auth/form/SubmitButton';
 import { usePasswordForm } from '@/features/settings/usePasswordForm';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';

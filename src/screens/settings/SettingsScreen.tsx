@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ActionRow, RowGroup, ScrollContent, TabScreen } from '@/components';
-import { JournalLocationRow } from '@/features/auth/JournalLocationRow';
+import { JournalLocationRow } from '@/features/auth/firstRun/JournalLocationRow';
 import { useSignOut } from '@/features/auth/useSignOut';
 import { BackupRows } from '@/features/backup/BackupRows';
 import { DeletionRows } from '@/features/backup/DeletionRows';

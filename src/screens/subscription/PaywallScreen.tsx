@@ -14,7 +14,15 @@ import type { RouteProps } from '@/navigation/routes';
 export function PaywallScreen({ navigation, route }: RouteProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const promptSignIn = useSignInPrompt();
-  const purchaseFlow = usePurchaseFlow({ promptSignIn, onSubscribed: navigation.goBack });
+  const purchaseFlow = usePurchaseFlow({
+    promptSignIn,
+    onSubscribed() {
+      // While the Paywall animates out, going back would close the screen below it.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
   return (
     <Screen
       hasStars

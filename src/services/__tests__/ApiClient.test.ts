@@ -39,3 +39,23 @@ it('throws an error that holds neither the request body nor the token', async ()
 
   expect(inspect(error, { depth: null })).not.toContain('secret');
 });
+
+it('has an AI request refused if the consent names another provider', async () => {
+  const api = new ApiClient(getTestApiUrl(), (await createTestSession()).token);
+  api.setConsentedProvider('Earlier AI');
+
+  const request = api.requestNarrative({
+    memoryItems: [{ kind: 'theme', text: 'I wait for permission.' }],
+    locale: 'en',
+  });
+
+  await expect(request).rejects.toThrow('provider_changed');
+});
+
+it('builds a URL from a base URL that ends in a slash', () => {
+  const api = new ApiClient('https://api.example.com/', null);
+
+  const url = api.buildUrl('/legal/terms', { locale: 'de' });
+
+  expect(url).toBe('https://api.example.com/legal/terms?locale=de');
+});

@@ -1,4 +1,4 @@
-import { checkBirthYear } from '../checkBirthYear';
+import { checkBirthYear } from '../age/checkBirthYear';
 
 it.each([
   ['1900', 'adult'],

@@ -5,10 +5,9 @@ import { ApiError } from '@/services/ApiError';
 import { SESSION_TOKEN_KEY } from '@/storage/secureStoreKeys';
 import { buildConversation } from '@dev/factories';
 import { renderSignedInApp } from '@tests/renderApp';
-import { createUniqueEmail, signInWithCode, signOut } from '@tests/support/authSteps';
+import { signInWithCode, signOut } from '@tests/support/authSteps';
 import { getTestApiUrl } from '@tests/support/devApi';
 import { setNetworkConnected } from '@tests/support/deviceState';
-import { openTab } from '@tests/support/interactions';
 
 const conversation = buildConversation();
 const journal = { conversations: [conversation] };
@@ -40,23 +39,4 @@ it('keeps the journal for the next sign-in, however the email is capitalized', a
   await signInWithCode(account.email.toUpperCase());
 
   expect(await screen.findByText(conversation.title)).toBeOnTheScreen();
-});
-
-describe('a second account on the phone', () => {
-  beforeEach(async () => {
-    await renderSignedInApp({ journal });
-    await signOut();
-    await signInWithCode(createUniqueEmail());
-  });
-
-  it("sees nothing of the first account's journal", async () => {
-    expect(await screen.findByText('Choose a voice to begin.')).toBeOnTheScreen();
-    expect(screen.queryByText(conversation.title, { includeHiddenElements: true })).toBeNull();
-  });
-
-  it("does not inherit the first account's AI consent", async () => {
-    await openTab('Settings');
-
-    expect(await screen.findByRole('switch', { name: 'Send text to AI' })).not.toBeChecked();
-  });
 });

@@ -5,7 +5,7 @@ import { InlineError, ThemedText, ThemedTextInput } from '@/components';
 import { useTranslation } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
-import { CODE_LENGTH, extractCodeDigits } from './credentials';
+import { CODE_LENGTH, extractCodeDigits } from '../credentials';
 
 interface CodeInputProps {
   code: string;

@@ -5,10 +5,10 @@ import { useTranslation } from '@/i18n';
 import { hasErrorCode } from '@/services/ApiError';
 
 import { CodeInput } from './CodeInput';
-import { CODE_LENGTH } from './credentials';
+import { CODE_LENGTH } from '../credentials';
 import { ResendCodeButton } from './ResendCodeButton';
-import { SubmitButton } from './SubmitButton';
-import { useAuthForm } from './useAuthForm';
+import { SubmitButton } from '../form/SubmitButton';
+import { useAuthForm } from '../form/useAuthForm';
 
 export interface CodeFormProps {
   /** The address that a code has just been sent to. */

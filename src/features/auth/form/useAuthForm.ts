@@ -5,7 +5,7 @@ import { useTranslation, type TranslationKey } from '@/i18n';
 import { ApiError, hasErrorCode, type ApiErrorCode } from '@/services/ApiError';
 import { getErrorMessage } from '@/services/getErrorMessage';
 
-import { normalizeEmail, normalizePassword } from './credentials';
+import { normalizeEmail, normalizePassword } from '../credentials';
 
 const EMPTY_VALUES = { email: '', password: '', newPassword: '', repeatedPassword: '', code: '' };
 

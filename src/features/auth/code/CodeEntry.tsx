@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Screen, ScrollContent } from '@/components';
+import { FormHeading, Screen, ScrollContent } from '@/components';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useTranslation } from '@/i18n';
 
 import { CodeForm, type CodeFormProps } from './CodeForm';
-import { FormHeading } from './FormHeading';
 
 interface CodeEntryProps extends CodeFormProps {
   onBack: () => void;

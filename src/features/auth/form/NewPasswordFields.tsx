@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FormField } from '@/components';
 import { useTranslation } from '@/i18n';
 
-import { isValidPassword, PASSWORD_LENGTH } from './credentials';
+import { isValidPassword, PASSWORD_LENGTH } from '../credentials';
 import type { AuthForm } from './useAuthForm';
 
 export function NewPasswordFields({ form }: { form: AuthForm }): ReactNode {
