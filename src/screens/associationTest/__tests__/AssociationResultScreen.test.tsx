@@ -130,7 +130,11 @@ it('links to a conversation that started from the test', async () => {
   const conversation = buildConversation({ personaId: 'mirror', sourceId: SESSION.id });
   const message = buildMessage({ conversationId: conversation.id, body: 'The lake again' });
   await renderHistory({
-    journal: { ...buildAssociationJournal(SESSION), conversations: [conversation], messages: [message] },
+    journal: {
+      ...buildAssociationJournal(SESSION),
+      conversations: [conversation],
+      messages: [message],
+    },
   });
   await openResult();
 
