@@ -89,10 +89,9 @@ it('reports progress that only rises', async () => {
 describe('with an unreadable row', () => {
   const journal = buildJournalWithText('lighthouse');
   const dreamId = journal.dreams[0]!.id;
-  const drafts = [{ ...journal.drafts[0]!, kind: 'dream', ownerId: dreamId } as const];
 
   async function exportWithCorruptTitle(table: string) {
-    const database = await openSeededDatabase({ ...journal, drafts });
+    const database = await openSeededDatabase(journal);
     await setPassphrase(database, TEST_PASSPHRASE);
     await database.runTransaction(({ connection }) =>
       connection.execAsync(`UPDATE ${table} SET title = 'corrupt'`),
@@ -105,7 +104,6 @@ describe('with an unreadable row', () => {
 
     expect(JSON.parse(files['journal.json']!)).toMatchObject({
       ...journal,
-      drafts,
       dreams: [],
       unreadableRows: [`dreams/${dreamId}`],
     });

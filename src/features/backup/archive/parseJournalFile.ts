@@ -49,7 +49,7 @@ function checkFormatVersion(value: unknown): void {
   }
 }
 
-// An export leaves out an unreadable row but not that row's draft, which no editor could open.
+// An entry that was removed from the file by hand takes its draft with it, as it does in the app.
 function selectOwnedDrafts(journal: Journal): Draft[] {
   const { conversations, dreams, associationItems, memoryItems, drafts } = journal;
   const owners = [...conversations, ...dreams, ...associationItems, ...memoryItems];

@@ -12,6 +12,7 @@ import { addEntity, createEmptyJournal, getEntityKey, type Journal } from '../jo
 import { scaleProgress, yieldToEventLoop, type ProgressListener } from '../progress';
 import { scanJournal } from '../scanJournal';
 import { generateMarkdownFiles } from './generateMarkdownFiles';
+import { rebuildDraftOwners } from './rebuildDraftOwners';
 import { serializeJournalFile } from './serializeJournalFile';
 
 const FILES_PER_FRAME = 100;
@@ -56,6 +57,7 @@ async function readSnapshot(
   onProgress: ProgressListener,
 ): Promise<Snapshot> {
   const journal = createEmptyJournal();
+  const omittedRows = createEmptyJournal();
   const unreadableRows: string[] = [];
   await scanJournal(
     transaction,
@@ -64,12 +66,12 @@ async function readSnapshot(
         unreadableRows.push(getEntityKey(table, entity));
       }
       // An unreadable conversation has lost only its title, and its messages need the row.
-      if (!isUnreadable || table === 'conversations') {
-        addEntity(journal, table, entity);
-      }
+      const isOmitted = isUnreadable && table !== 'conversations';
+      addEntity(isOmitted ? omittedRows : journal, table, entity);
     },
     onProgress,
   );
+  rebuildDraftOwners(journal, omittedRows);
   const { memoryEnabled } = await getUserSettings(transaction);
   return { journal, memoryEnabled, unreadableRows };
 }
