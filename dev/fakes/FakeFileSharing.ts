@@ -12,6 +12,9 @@ export class FakeFileSharing implements FileSharing {
     this.sharedFiles.push({ fileName, chunks });
   }
 
+  // The fake sheet closes at once.
+  async dismissShareSheet(): Promise<void> {}
+
   async pickFile(maxByteCount: number): Promise<PickedFile | null> {
     const bytes = this.pickedBytes;
     return bytes && { bytes: bytes.length > maxByteCount ? null : bytes };

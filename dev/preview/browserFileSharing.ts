@@ -19,6 +19,9 @@ export const browserFileSharing: FileSharing = {
     Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
   },
 
+  // A download has no sheet to close.
+  async dismissShareSheet() {},
+
   async pickFile(maxByteCount) {
     const file = await openFileInput();
     if (!file) {

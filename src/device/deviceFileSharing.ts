@@ -4,10 +4,14 @@ import { Platform } from 'react-native';
 
 import type { FileSharing } from '@/types/fileSharing';
 
+import { loadShareSheetModule } from '../../modules/share-sheet';
+
 // An Android app can go on reading a shared file after the share sheet has closed.
 const TEMPORARY_FILE_LIFETIME_MS = 10 * 60_000;
 
 let deletionTimer: ReturnType<typeof setTimeout> | undefined;
+/** Null while no share sheet is open. */
+let resolveShare: (() => void) | null = null;
 
 function getTemporaryDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
@@ -30,6 +34,18 @@ function writeChunks(file: File, chunks: Uint8Array[]): void {
   }
 }
 
+function showShareSheet({ uri }: File): Promise<void> {
+  return new Promise<void>((resolve, reject) => {
+    resolveShare = resolve;
+    shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }).then(
+      resolve,
+      reject,
+    );
+  }).finally(() => {
+    resolveShare = null;
+  });
+}
+
 export const deviceFileSharing: FileSharing = {
   deleteTemporaryFiles,
 
@@ -38,7 +54,7 @@ export const deviceFileSharing: FileSharing = {
     try {
       const file = new File(getTemporaryDirectory(), fileName);
       writeChunks(file, chunks);
-      await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+      await showShareSheet(file);
     } catch (error) {
       await deleteTemporaryFiles();
       throw error;
@@ -48,6 +64,14 @@ export const deviceFileSharing: FileSharing = {
       () => deleteTemporaryFiles().catch(() => undefined),
       TEMPORARY_FILE_LIFETIME_MS,
     );
+  },
+
+  async dismissShareSheet() {
+    if (resolveShare) {
+      // iOS does not guarantee the sheet's completion callback when the app dismisses it.
+      resolveShare();
+      await loadShareSheetModule()?.dismissSheet();
+    }
   },
 
   async pickFile(maxByteCount) {

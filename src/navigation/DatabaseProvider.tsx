@@ -1,14 +1,15 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { ErrorState, LoadingState, Screen } from '@/components';
+import { LoadingState, Screen } from '@/components';
 import { createQueryClient } from '@/contexts/createQueryClient';
 import { DatabaseContext, type ActiveDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { deleteJournalData } from '@/storage/deleteJournalData';
-import { NewerSchemaError } from '@/storage/errors';
 import { getDatabaseFileName, openJournalDatabase } from '@/storage/openJournalDatabase';
+
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
 type DatabaseState =
   | { status: 'opening' }
@@ -67,20 +68,12 @@ export function DatabaseProvider({ journalId, children }: DatabaseProviderProps)
       </DatabaseContext>
     );
   }
+  if (state.status === 'failed') {
+    return <DatabaseErrorScreen error={state.error} onRetry={reopenDatabase} />;
+  }
   return (
     <Screen hasStars>
-      {state.status === 'opening' ? (
-        <LoadingState />
-      ) : (
-        <ErrorState
-          messageKey={
-            state.error instanceof NewerSchemaError
-              ? 'errors.journalTooNew'
-              : 'errors.journalOpenFailed'
-          }
-          onRetry={reopenDatabase}
-        />
-      )}
+      <LoadingState />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { AppDependencies } from '@/types/dependencies';
 
+import { clearFailedAttempts } from './failedAttempts';
 import { removeKeyCopies } from './keyCopies';
 import { getDatabaseFileName } from './openJournalDatabase';
 
@@ -11,4 +12,5 @@ export async function deleteJournalData(
   await dependencies.fileSharing.deleteTemporaryFiles();
   await removeKeyCopies(dependencies, journalId);
   await dependencies.deleteDatabase(getDatabaseFileName(journalId));
+  await clearFailedAttempts(dependencies.secureStore, journalId);
 }

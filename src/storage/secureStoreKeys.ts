@@ -9,3 +9,7 @@ export function getKeyCheckName(journalId: string): string {
 export function getJournalKeyName(journalId: string): string {
   return `journalKey.${journalId}`;
 }
+
+export function getFailedAttemptsName(journalId: string): string {
+  return `failedAttempts.${journalId}`;
+}

@@ -95,6 +95,11 @@ export function queryUnlockScreen() {
   return screen.queryByRole('heading', { name: 'Your journal is locked' });
 }
 
+/** Returns the view that holds every screen, sheet and dialog below Unlock. */
+export function getLockableContent() {
+  return screen.getByTestId('lockable-content', { includeHiddenElements: true });
+}
+
 export function findBiometricFailure() {
   return screen.findByText('Your phone could not confirm it is you.');
 }

@@ -7,6 +7,11 @@ import { Platform } from 'react-native';
 import { deviceFileSharing } from '../deviceFileSharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../../../modules/share-sheet', () => ({
+  loadShareSheetModule: () => ({ dismissSheet: mockDismissSheet }),
+}));
+
+const mockDismissSheet = jest.fn();
 
 const MINUTE_MS = 60_000;
 
@@ -26,7 +31,10 @@ function preparePickedFile() {
   return file;
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(shareAsync).mockResolvedValue();
+});
 
 it('shares the chunks as one file', async () => {
   const file = await shareFile();
@@ -61,6 +69,24 @@ it('deletes the file at once if sharing fails', async () => {
   await expect(shareFile()).rejects.toThrow('No activity');
 
   expect(getSharedFile().exists).toBe(false);
+});
+
+it('dismisses an open share sheet without waiting for its callback', async () => {
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => undefined));
+  const sharing = shareFile();
+
+  await deviceFileSharing.dismissShareSheet();
+  await sharing;
+
+  expect(mockDismissSheet).toHaveBeenCalledTimes(1);
+});
+
+it('dismisses nothing once the share sheet has closed', async () => {
+  await shareFile();
+
+  await deviceFileSharing.dismissShareSheet();
+
+  expect(mockDismissSheet).not.toHaveBeenCalled();
 });
 
 it.each([

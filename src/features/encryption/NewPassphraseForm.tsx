@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, FormField, useDialogs } from '@/components';
+import { Button, FormField } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import {
@@ -9,7 +9,7 @@ import {
   isPassphraseLongEnough,
   MIN_PASSPHRASE_LENGTH,
 } from './passphraseRules';
-import { RekeyDialog } from './RekeyDialog';
+import { useRekey } from './useRekey';
 
 interface NewPassphraseFormProps {
   action: 'enable' | 'change';
@@ -18,17 +18,14 @@ interface NewPassphraseFormProps {
 
 export function NewPassphraseForm({ action, onSuccess }: NewPassphraseFormProps): ReactNode {
   const { t } = useTranslation();
-  const { showDialog } = useDialogs();
+  const runRekey = useRekey();
   const { control, handleSubmit, setFocus, formState } = useForm({
     defaultValues: { passphrase: '', confirmation: '' },
   });
   const limits = { minLength: MIN_PASSPHRASE_LENGTH };
 
   const submitForm = handleSubmit(async ({ passphrase }) => {
-    const hasSucceeded = await showDialog<boolean>((close) => (
-      <RekeyDialog action={action} nextPassphrase={passphrase} onClose={close} />
-    ));
-    if (hasSucceeded) {
+    if (await runRekey(action, passphrase)) {
       onSuccess();
     }
   });

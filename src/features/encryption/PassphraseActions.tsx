@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ActionRow, RowGroup, useDialogs } from '@/components';
+import { ActionRow, RowGroup } from '@/components';
 import { useTranslation } from '@/i18n';
 import type { KeyRecord } from '@/storage/journalKey';
 
-import { RekeyDialog } from './RekeyDialog';
 import { usePassphrasePrompt } from './usePassphrasePrompt';
+import { useRekey } from './useRekey';
 
 interface PassphraseActionsProps {
   keyRecord: KeyRecord;
@@ -21,7 +21,7 @@ export function PassphraseActions({
 }: PassphraseActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showDialog } = useDialogs();
+  const runRekey = useRekey();
   const requestPassphrase = usePassphrasePrompt();
 
   async function changePassphrase(): Promise<void> {
@@ -44,9 +44,7 @@ export function PassphraseActions({
       isDestructive: true,
     });
     if (key) {
-      await showDialog<boolean>((close) => (
-        <RekeyDialog action="disable" nextPassphrase={null} onClose={close} />
-      ));
+      await runRekey('disable', null);
     }
   }
 

@@ -3,8 +3,11 @@ import { useForm } from 'react-hook-form';
 
 import { Button, FormField } from '@/components';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 import { getErrorMessage } from '@/services/getErrorMessage';
+
+import { useAttemptLimit } from './useAttemptLimit';
 
 export type SecretKind = 'passphrase' | 'password';
 
@@ -27,7 +30,7 @@ export function SecretForm({
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     defaultValues: { secret: '' },
   });
-  const { isSubmitting } = formState;
+  const runAttempt = useAttemptLimit();
 
   // Otherwise whoever opens the app next could reveal or submit the typed secret.
   useAppStateChange((status) => {
@@ -38,19 +41,20 @@ export function SecretForm({
 
   async function submitSecret({ secret }: { secret: string }): Promise<void> {
     try {
-      if (!(await onSubmit(secret))) {
-        setError('secret', { message: t(`lock.${kind}.wrong`) }, { shouldFocus: true });
+      const { isAccepted, retryDelayMinutes } = await runAttempt(() => onSubmit(secret));
+      if (!isAccepted) {
+        const message =
+          retryDelayMinutes > 0
+            ? t('errors.waitMinutes', { count: retryDelayMinutes })
+            : t(`lock.${kind}.wrong`);
+        setError('secret', { message }, { shouldFocus: true });
       }
     } catch (error) {
       setError('secret', { message: getErrorMessage(error, t) });
     }
   }
 
-  function submitForm(): void {
-    if (!isSubmitting) {
-      void handleSubmit(submitSecret)();
-    }
-  }
+  const submitForm = useSingleFlight(() => handleSubmit(submitSecret)());
 
   return (
     <>
@@ -69,7 +73,7 @@ export function SecretForm({
       <Button
         label={submitLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isSubmitting}
+        isLoading={formState.isSubmitting}
         onPress={submitForm}
       />
     </>

@@ -10,15 +10,18 @@ import { getSecuritySettings } from '@/storage/securityRepository';
 
 import { useBiometricPrompt } from './useBiometricPrompt';
 
-/** Encrypts the journal under a new passphrase, or decrypts it if the passphrase is null. */
-export function useRekeyMutation(
-  onProgress: (fraction: number) => void,
-): UseMutationResult<void, Error, string | null> {
+interface RekeyRequest {
+  /** Null turns encryption off. */
+  nextPassphrase: string | null;
+  onProgress: (fraction: number) => void;
+}
+
+export function useRekeyMutation(): UseMutationResult<void, Error, RekeyRequest> {
   const { database, journalId } = useActiveDatabase();
   const dependencies = useDependencies();
   const prompt = useBiometricPrompt('enable');
 
-  return useSecurityMutation(async (nextPassphrase: string | null) => {
+  return useSecurityMutation(async ({ nextPassphrase, onProgress }: RekeyRequest) => {
     // A recent export leaves a plaintext zip in the cache.
     await dependencies.fileSharing.deleteTemporaryFiles();
     const { biometricLock } = await database.runTransaction(getSecuritySettings);

@@ -4,9 +4,9 @@ import { ToggleRow, useToasts } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useSecuritySettings } from '@/queries/securitySettings';
 
+import { useDisableLockMutation } from './setup/useLockMutations';
+import { useLockSetup } from './setup/useLockSetup';
 import { useLockAuthentication } from './useLockAuthentication';
-import { useDisableLockMutation } from './useLockMutations';
-import { useLockSetup } from './useLockSetup';
 
 export function BiometricLockRow(): ReactNode {
   const { t } = useTranslation();

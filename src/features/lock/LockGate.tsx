@@ -1,22 +1,22 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { DialogProvider, ErrorState, LoadingState, Screen, ToastProvider } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
-import { AnnouncementsMutedContext } from '@/hooks/useAnnouncement';
+import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSecuritySettings, useSecuritySettingsQuery } from '@/queries/securitySettings';
 import type { JournalKey } from '@/storage/journalKey';
 
-import { LockContext } from './LockContext';
+import { LockableContent } from './LockableContent';
 import { isJournalProtected } from './lockRules';
-import { UnlockScreen } from './UnlockScreen';
+import { UnlockScreen } from './unlock/UnlockScreen';
 import { useLockTimeout } from './useLockTimeout';
 import { useScreenCaptureProtection } from './useScreenCaptureProtection';
 
 type LockState = 'lockedAtLaunch' | 'unlocked' | 'lockedByTimeout';
 
 /**
- * Shows Unlock in place of `children`. They first mount once the journal is unlocked, and stay
+ * Shows Unlock above `children`. They first mount once the journal is unlocked, and stay
  * mounted through later locks, so that unlocking returns to the same screen and draft.
  */
 export function LockGate({ children }: PropsWithChildren): ReactNode {
@@ -33,10 +33,12 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
 
 function LockLayers({ children }: PropsWithChildren): ReactNode {
   const database = useDatabase();
+  const { fileSharing } = useDependencies();
   const settings = useSecuritySettings();
   const isProtected = isJournalProtected(settings);
   const [state, setState] = useState<LockState>(isProtected ? 'lockedAtLaunch' : 'unlocked');
   const isLocked = state !== 'unlocked';
+  const hasContent = state !== 'lockedAtLaunch';
 
   // A decryption that finishes below Unlock can turn the lock off, leaving nothing to ask for.
   if (isLocked && !isProtected) {
@@ -47,6 +49,7 @@ function LockLayers({ children }: PropsWithChildren): ReactNode {
   useLockTimeout(settings.biometricLock && !isLocked, () => {
     Keyboard.dismiss();
     setState('lockedByTimeout');
+    void fileSharing.dismissShareSheet();
   });
 
   async function unlockJournal(key: JournalKey | null): Promise<void> {
@@ -60,30 +63,14 @@ function LockLayers({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <View
-        aria-hidden={isLocked}
-        collapsable={false}
-        style={[styles.content, isLocked && styles.hidden]}
-      >
-        <LockContext value={isLocked}>
-          <AnnouncementsMutedContext value={isLocked}>
-            {state !== 'lockedAtLaunch' && children}
-          </AnnouncementsMutedContext>
-        </LockContext>
-      </View>
+      <LockableContent isLocked={isLocked}>{hasContent && children}</LockableContent>
       {isLocked && (
         <ToastProvider>
           <DialogProvider>
-            <UnlockScreen onUnlock={unlockJournal} />
+            <UnlockScreen hasContentBelow={hasContent} onUnlock={unlockJournal} />
           </DialogProvider>
         </ToastProvider>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  // A view that was only covered could still take focus from a hardware keyboard.
-  hidden: { display: 'none' },
-});

@@ -1,7 +1,7 @@
 import { useDialogs } from '@/components';
 import { useSecuritySettings } from '@/queries/securitySettings';
 
-import { AuthenticationDialog } from './AuthenticationDialog';
+import { AuthenticationDialog } from './authentication/AuthenticationDialog';
 
 /**
  * Guards whatever turns the lock off or replaces its fallback. The returned function resolves

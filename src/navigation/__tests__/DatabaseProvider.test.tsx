@@ -29,6 +29,18 @@ it('opens the journal on Retry after a temporary failure', async () => {
   expect(await screen.findByRole('tab', { name: 'Dreams' })).toBeOnTheScreen();
 });
 
+it('lets the user sign out of a journal that does not open', async () => {
+  const { dependencies } = await prepareSignedInDevice();
+  jest.spyOn(dependencies, 'openDatabase').mockRejectedValue(new Error('disk I/O error'));
+  renderApp(dependencies);
+
+  await pressButton('Sign out');
+  await screen.findByRole('heading', { name: 'Sign out?' });
+  await pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});
+
 it('asks for an update when the journal has a newer schema', async () => {
   const { dependencies, runTransaction } = await prepareSignedInDevice();
   await runTransaction(({ connection }) => connection.execAsync('PRAGMA user_version = 999'));

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, Screen, ScrollContent, useDialogs } from '@/components';
-import { FormHeading } from '@/features/auth/FormHeading';
+import { Button, FormHeading, Screen, ScrollContent, useDialogs } from '@/components';
 import { EncryptionLimits } from '@/features/encryption/EncryptionLimits';
 import { PassphraseActions } from '@/features/encryption/PassphraseActions';
 import { PendingVacuumNotice } from '@/features/encryption/PendingVacuumNotice';

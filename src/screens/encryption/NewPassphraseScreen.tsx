@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Screen, ScrollContent } from '@/components';
-import { FormHeading } from '@/features/auth/FormHeading';
+import { FormHeading, Screen, ScrollContent } from '@/components';
 import { NewPassphraseForm } from '@/features/encryption/NewPassphraseForm';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';

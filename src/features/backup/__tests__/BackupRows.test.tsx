@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { UNREADABLE_VALUE } from '@/storage/fieldCodec';
 import { buildDream } from '@dev/factories';
@@ -14,6 +14,9 @@ import {
   renderUnlockedApp,
   unlockWithBiometrics,
 } from '@tests/support/lockSteps';
+
+import { MAX_ARCHIVE_MEGABYTES } from '../archive/archiveFormat';
+import * as exportModule from '../export/exportJournal';
 
 const EXPORT_LABEL = 'Export your journal';
 
@@ -39,7 +42,7 @@ it('shows when the journal was last exported', async () => {
 
   await pressButton(EXPORT_LABEL);
 
-  expect(await screen.findByText(/Last exported: Mar 15, 2026, 9:30 PM/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Last prepared: Mar 15, 2026, 9:30 PM/)).toBeOnTheScreen();
 });
 
 it('shows a failure and records no export', async () => {
@@ -62,6 +65,18 @@ it('reports an unreadable row after sharing the others', async () => {
   expect(dependencies.fileSharing.sharedFiles).toHaveLength(1);
 });
 
+it('warns that an export over the size limit cannot be restored', async () => {
+  await renderSettings();
+  const zipChunks = Array(MAX_ARCHIVE_MEGABYTES + 1).fill(new Uint8Array(1_000_000));
+  jest
+    .spyOn(exportModule, 'exportJournal')
+    .mockResolvedValueOnce({ zipChunks, unreadableRowCount: 0 });
+
+  await pressButton(EXPORT_LABEL);
+
+  expect(await screen.findByText(/This export is over 200 MB/)).toBeOnTheScreen();
+});
+
 it('opens the share sheet only after unlocking if the app locked during the export', async () => {
   const app = await renderUnlockedApp({ hasLock: true });
   await openTab('Settings');
@@ -70,7 +85,7 @@ it('opens the share sheet only after unlocking if the app locked during the expo
 
   fireEvent.press(exportButton);
   setAppState('background');
-  await screen.findByRole('progressbar', { value: { now: 100 }, includeHiddenElements: true });
+  await waitForElementToBeRemoved(() => screen.getByText('Preparing your export'));
   advanceClock(120_000);
   setAppState('active');
   await findBiometricFailure();

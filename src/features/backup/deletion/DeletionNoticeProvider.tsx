@@ -1,10 +1,9 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { Layer } from '@/components';
+import { MessageDialog } from '@/components/overlays/MessageDialog';
 import { useTranslation } from '@/i18n';
 import { createRequiredContext } from '@/utils/createRequiredContext';
-
-import { MessageDialog } from '../MessageDialog';
 
 type DeletionOutcome = 'data' | 'account' | 'phoneOnly' | 'dataFailed' | 'accountOnly';
 

@@ -1,18 +1,19 @@
 import { format } from 'date-fns/format';
 
 import { useDialogs, useToasts } from '@/components';
+import { MessageDialog } from '@/components/overlays/MessageDialog';
+import { useProgressDialog } from '@/components/overlays/useProgressDialog';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useAccount } from '@/contexts/SessionContext';
+import { useWaitUntilUnlocked } from '@/features/lock/useWaitUntilUnlocked';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 import { useUpdateUserSettingsMutation } from '@/queries/userSettings';
 import { getCurrentInstant } from '@/utils/dates';
 
-import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_MEGABYTES } from '../archive/archiveFormat';
-import { MessageDialog } from '../MessageDialog';
-import { useProgressDialog } from '../useProgressDialog';
 import { exportJournal } from './exportJournal';
+import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_MEGABYTES } from '../archive/archiveFormat';
 
 /** The returned function builds the export, opens the share sheet and reports any problem. */
 export function useExport(): () => Promise<void> {
@@ -24,6 +25,7 @@ export function useExport(): () => Promise<void> {
   const { showDialog } = useDialogs();
   const { showErrorMessage } = useToasts();
   const runWithProgress = useProgressDialog();
+  const waitUntilUnlocked = useWaitUntilUnlocked();
   const settingsMutation = useUpdateUserSettingsMutation();
 
   function showWarning(message: string): Promise<void> {
@@ -36,6 +38,8 @@ export function useExport(): () => Promise<void> {
       t('backup.export.progress'),
       (onProgress) => exportJournal(database, { account, localization, onProgress }),
     );
+    // The system would draw the share sheet above Unlock.
+    await waitUntilUnlocked();
     const fileName = `umbral-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
     await fileSharing.shareZipFile(fileName, zipChunks);
     settingsMutation.mutate(

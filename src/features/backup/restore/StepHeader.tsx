@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { FormHeading } from '@/features/auth/FormHeading';
+import { FormHeading } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** Announces its title, because the steps replace each other without any navigation. */

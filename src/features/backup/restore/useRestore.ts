@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useToasts } from '@/components';
+import { useProgressDialog } from '@/components/overlays/useProgressDialog';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -10,7 +11,6 @@ import { useTranslation } from '@/i18n';
 import { ArchiveError } from '../archive/ArchiveError';
 import { MAX_ARCHIVE_BYTES } from '../archive/archiveFormat';
 import { countEntities } from '../journalTables';
-import { useProgressDialog } from '../useProgressDialog';
 import type { JournalComparison } from './compareJournal';
 import { previewRestore, restoreJournal, type RestorePreview } from './restoreJournal';
 

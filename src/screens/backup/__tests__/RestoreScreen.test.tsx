@@ -77,6 +77,19 @@ it.each([
   expect(contents.memoryItems.map(({ text }) => text).sort()).toEqual(expectedTexts);
 });
 
+it('lists the 31st memory item after "Show more"', async () => {
+  const items = Array.from({ length: 31 }, (_, index) =>
+    buildMemoryItem({ text: `Theme ${index + 1}` }),
+  );
+  await chooseFile(await buildExportZip({ memoryItems: items }));
+  await screen.findByText('Theme 30');
+  expect(screen.queryByText('Theme 31')).toBeNull();
+
+  await pressButton('Show more');
+
+  expect(await screen.findByText('Theme 31')).toBeOnTheScreen();
+});
+
 it('offers no memory item while memory is off', async () => {
   const journal = { settings: { memoryEnabled: false } };
 

@@ -1,33 +1,37 @@
 import type { ReactNode } from 'react';
 import { BackHandler, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, EclipseMark, Screen, ScrollContent, ThemedText } from '@/components';
-import { useSignOut } from '@/features/auth/useSignOut';
-import { CrisisLink } from '@/features/safety/CrisisLink';
+import { EclipseMark, ScrollContent, ThemedText } from '@/components';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useTranslation } from '@/i18n';
 import type { JournalKey } from '@/storage/journalKey';
 import { spacing } from '@/theme';
 
-import { AuthenticationForm } from './AuthenticationForm';
+import { ExitLinks } from './ExitLinks';
 import { ForgotSecretButton } from './ForgotSecretButton';
-import { useAuthentication } from './useAuthentication';
+import { AuthenticationForm } from '../authentication/AuthenticationForm';
+import { useAuthentication } from '../authentication/useAuthentication';
+import { BlurBackground } from '../BlurBackground';
 
 interface UnlockScreenProps {
+  /** False at launch, when the journal has not been rendered yet. */
+  hasContentBelow: boolean;
   onUnlock: (key: JournalKey | null) => Promise<void>;
 }
 
-export function UnlockScreen({ onUnlock }: UnlockScreenProps): ReactNode {
+export function UnlockScreen({ hasContentBelow, onUnlock }: UnlockScreenProps): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const signOut = useSignOut();
+  const { top } = useSafeAreaInsets();
   const authentication = useAuthentication('unlock', onUnlock);
   const { fallbackKind } = authentication;
   // Back leaves the app. It must not reach the navigator below.
   useBackHandler(() => BackHandler.exitApp());
 
   return (
-    <Screen hasStars>
+    <View style={[StyleSheet.absoluteFill, { paddingTop: top }]}>
+      <BlurBackground isOpaque={!hasContentBelow} />
       <ScrollContent>
         <View style={styles.content}>
           <View style={styles.mark}>
@@ -43,24 +47,14 @@ export function UnlockScreen({ onUnlock }: UnlockScreenProps): ReactNode {
           />
           {fallbackKind && <ForgotSecretButton kind={fallbackKind} />}
         </View>
-        <View style={styles.links}>
-          <CrisisLink />
-          <Button
-            variant="text"
-            size="small"
-            icon="log-out"
-            label={t('auth.signOut.action')}
-            onPress={signOut}
-          />
-        </View>
+        <ExitLinks />
       </ScrollContent>
-    </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   mark: { alignItems: 'center' },
   message: { marginBottom: spacing.md, textAlign: 'center' },
 });

@@ -1,12 +1,7 @@
-import { useDialogs } from '@/components';
+import { useDialogs } from './DialogProvider';
+import { ProgressDialog, type ProgressTask } from './ProgressDialog';
 
-import type { ProgressListener } from './progress';
-import { ProgressDialog } from './ProgressDialog';
-
-type RunWithProgress = <Result>(
-  title: string,
-  runTask: (onProgress: ProgressListener) => Promise<Result>,
-) => Promise<Result>;
+type RunWithProgress = <Result>(title: string, runTask: ProgressTask<Result>) => Promise<Result>;
 
 /** The returned function runs a task behind a blocking dialog, and settles as the task does. */
 export function useProgressDialog(): RunWithProgress {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Dialog, useDialogs, useToasts } from '@/components';
+import { useDialogs, useToasts } from '@/components';
+import { MessageDialog } from '@/components/overlays/MessageDialog';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useAccount } from '@/contexts/SessionContext';
 import { usePassphrasePrompt } from '@/features/encryption/usePassphrasePrompt';
@@ -8,7 +9,7 @@ import { useTranslation } from '@/i18n';
 import { useSecuritySettings } from '@/queries/securitySettings';
 
 import { FallbackRequiredDialog, type FallbackRoute } from './FallbackRequiredDialog';
-import { getFallbackKind } from './lockRules';
+import { getFallbackKind } from '../lockRules';
 import {
   useEnableLockWithKeyMutation,
   useEnableLockWithPasswordMutation,
@@ -31,13 +32,11 @@ export function useLockSetup(): () => Promise<void> {
 
   function explainMissingEnrolment(): Promise<void> {
     return showDialog((close) => (
-      <Dialog
+      <MessageDialog
         title={t('lock.notEnrolled.title')}
         message={t('lock.notEnrolled.message')}
-        onDismiss={close}
-      >
-        <Button label={t('common.close')} variant="secondary" onPress={close} />
-      </Dialog>
+        onClose={close}
+      />
     ));
   }
 

@@ -8,9 +8,9 @@ import { useSecuritySettings } from '@/queries/securitySettings';
 import type { JournalKey } from '@/storage/journalKey';
 import { storeKeyCopies } from '@/storage/keyCopies';
 
-import { getFallbackKind, MAX_BIOMETRIC_FAILURE_COUNT } from './lockRules';
+import { getFallbackKind, MAX_BIOMETRIC_FAILURE_COUNT } from '../lockRules';
 import { useCredentialChecks, type CheckResult } from './useCredentialChecks';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '../useIsAppActive';
 
 type BiometricError = Exclude<CheckResult['status'], 'success'>;
 
