@@ -4,6 +4,7 @@ import { buildExportZip } from '@tests/support/journalArchive';
 
 import { chooseRestoreFile } from '../support/backupSteps';
 import { expect, test } from '../support/fixtures';
+import { interceptStatements } from '../support/interceptStatements';
 
 test('restore', async ({ app, page, t }) => {
   const journal = buildSampleJournal(new Date());
@@ -29,6 +30,42 @@ test('restore', async ({ app, page, t }) => {
   await app.pressButton('backup.preview.confirm');
   await page.getByText(t('backup.summary.restored.title')).waitFor();
   await app.captureScreen('restore-summary');
+});
+
+test('export progress', async ({ app, page, t }) => {
+  const interceptNextStatement = await interceptStatements(page);
+  await app.openSignedInApp();
+  await app.openTab('Settings');
+  await page.getByText(t('backup.export.neverExported')).waitFor();
+  await interceptNextStatement('COMMIT', 'block');
+  await app.pressButton('backup.export.action');
+  await page.getByRole('progressbar').waitFor();
+  await app.captureScreen('export-progress');
+});
+
+test('restore progress', async ({ app, page, t }) => {
+  const interceptNextStatement = await interceptStatements(page);
+  await app.openSignedInApp();
+  await app.openTab('Settings');
+  await app.pressButton('backup.restore.action');
+  await chooseRestoreFile(app, page, await buildExportZip(buildSampleJournal(new Date())));
+  await page.getByText(t('backup.preview.title')).waitFor();
+  await interceptNextStatement('COMMIT', 'block');
+  await app.pressButton('backup.preview.confirm');
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
+  await app.captureScreen('restore-progress');
+});
+
+test('a journal that does not open', async ({ app, page, t }) => {
+  const interceptNextStatement = await interceptStatements(page);
+  await app.openSignedInApp();
+  await app.openTab('Settings');
+  await interceptNextStatement('journal_mode', 'reject');
+  await app.pressButton('backup.deletion.data.action');
+  await app.pressButton('backup.deletion.data.action');
+  await app.pressButton('common.close');
+  await page.getByText(t('errors.journalOpenFailed')).waitFor();
+  await app.captureScreen('journal-error');
 });
 
 test('export and deletion', async ({ app, page, t }) => {

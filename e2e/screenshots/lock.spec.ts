@@ -1,4 +1,7 @@
+import { buildSampleJournal } from '@dev/sampleJournal';
+
 import { expect, test } from '../support/fixtures';
+import { interceptStatements } from '../support/interceptStatements';
 import {
   acceptNextBiometricPrompt,
   backgroundApp,
@@ -47,6 +50,17 @@ test('encryption settings', async ({ app, page, t }) => {
   await app.captureScreen('encryption-turn-off');
 });
 
+test('a failed clean-up', async ({ app, page, t }) => {
+  const interceptNextStatement = await interceptStatements(page);
+  await app.openSignedInApp();
+  await interceptNextStatement('VACUUM', 'reject');
+  await enableEncryption({ app, page, t });
+  await app.pressButton('encryption.title');
+  await expect(page.getByText(t('encryption.enable.success'))).toBeHidden();
+  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
+  await app.captureScreen('encryption-clean-up');
+});
+
 test('unlocking with a passphrase', async ({ app, page, t }) => {
   await app.openSignedInApp();
   await enableEncryption({ app, page, t });
@@ -69,7 +83,10 @@ test('unlocking with a passphrase', async ({ app, page, t }) => {
 
 test('biometric lock', async ({ app, page, t }) => {
   const lockSwitch = page.getByRole('switch', { name: t('lock.row.label') });
-  await app.openSignedInApp({ account: { password: PASSWORD } });
+  await app.openSignedInApp({
+    account: { password: PASSWORD },
+    journal: buildSampleJournal(new Date()),
+  });
   await app.openTab('Settings');
   await page.evaluate(() => (previewDependencies.biometrics.isEnrolled = false));
   await lockSwitch.click();
@@ -89,6 +106,8 @@ test('biometric lock', async ({ app, page, t }) => {
   await app.captureScreen('lock-turn-off');
 
   await app.pressButton('common.cancel');
+  await app.openTab('DreamList');
+  await page.getByRole('button', { name: t('common.search') }).waitFor();
   await setPageVisibility(page, 'hidden');
   await app.captureScreen('lock-privacy-overlay');
 
