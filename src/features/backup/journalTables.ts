@@ -1,14 +1,11 @@
-import { insertAssociationItem, listAssociationItems } from '@/storage/associationItemRepository';
-import {
-  insertAssociationSession,
-  listAssociationSessions,
-} from '@/storage/associationSessionRepository';
-import { insertConversation, listConversations } from '@/storage/conversationRepository';
-import { listDrafts, saveDraft } from '@/storage/draftRepository';
-import { insertDream, listDreams } from '@/storage/dreamRepository';
+import { listAssociationItems } from '@/storage/associationItemRepository';
+import { listAssociationSessions } from '@/storage/associationSessionRepository';
+import { listConversations } from '@/storage/conversationRepository';
+import { listDrafts } from '@/storage/draftRepository';
+import { listDreams } from '@/storage/dreamRepository';
 import type { Transaction } from '@/storage/JournalDatabase';
-import { insertMemoryItem, listMemoryItems } from '@/storage/memoryItemRepository';
-import { insertMessage, listMessages } from '@/storage/messageRepository';
+import { listMemoryItems } from '@/storage/memoryItemRepository';
+import { listMessages } from '@/storage/messageRepository';
 import type { Page, PageRequest } from '@/storage/pagination';
 import type {
   AssociationItem,
@@ -39,7 +36,6 @@ interface JournalTable<Entity> {
     transaction: Transaction,
     request: PageRequest,
   ): Promise<Page<Entity & { isUnreadable?: boolean }>>;
-  insertEntity(transaction: Transaction, entity: Entity): Promise<void>;
   /** Two entities with one key are versions of the same row. */
   getKey(entity: Entity): string;
 }
@@ -59,31 +55,21 @@ async function listItemsOfSessionPage(
 
 /** Each table comes after the tables that it refers to. */
 export const JOURNAL_TABLES: { [Name in TableName]: JournalTable<TableEntities[Name]> } = {
-  conversations: {
-    listEntities: listConversations,
-    insertEntity: insertConversation,
-    getKey: getId,
-  },
-  messages: { listEntities: listMessages, insertEntity: insertMessage, getKey: getId },
-  dreams: { listEntities: listDreams, insertEntity: insertDream, getKey: getId },
-  associationSessions: {
-    listEntities: listAssociationSessions,
-    insertEntity: insertAssociationSession,
-    getKey: getId,
-  },
+  conversations: { listEntities: listConversations, getKey: getId },
+  messages: { listEntities: listMessages, getKey: getId },
+  dreams: { listEntities: listDreams, getKey: getId },
+  associationSessions: { listEntities: listAssociationSessions, getKey: getId },
   associationItems: {
     listEntities: listItemsOfSessionPage,
-    insertEntity: insertAssociationItem,
     // A test that was finished on two phones has two IDs for the same word.
     getKey: ({ sessionId, index }) => `${sessionId}/${index}`,
   },
-  memoryItems: { listEntities: listMemoryItems, insertEntity: insertMemoryItem, getKey: getId },
+  memoryItems: { listEntities: listMemoryItems, getKey: getId },
   drafts: {
     listEntities: async (transaction) => ({
       items: await listDrafts(transaction),
       nextCursor: null,
     }),
-    insertEntity: saveDraft,
     getKey: ({ kind, ownerId }) => `${kind}/${ownerId}`,
   },
 };
@@ -120,12 +106,4 @@ export function getEntityKey<Name extends TableName>(
   entity: TableEntities[Name],
 ): string {
   return `${table}/${JOURNAL_TABLES[table].getKey(entity)}`;
-}
-
-export function insertEntity<Name extends TableName>(
-  transaction: Transaction,
-  table: Name,
-  entity: TableEntities[Name],
-): Promise<void> {
-  return JOURNAL_TABLES[table].insertEntity(transaction, entity);
 }

@@ -1,11 +1,15 @@
-import type { JournalDatabase } from '@/storage/JournalDatabase';
+import { saveDraft } from '@/storage/draftRepository';
+import { insertEntities } from '@/storage/insertEntities';
+import type { JournalDatabase, Transaction } from '@/storage/JournalDatabase';
 
 import { extractJournalFile } from '../archive/extractJournalFile';
 import { parseJournalFile } from '../archive/parseJournalFile';
-import { countEntities, insertEntity, TABLE_NAMES, type Journal } from '../journalTables';
+import { countEntities, TABLE_NAMES, type Journal } from '../journalTables';
 import { scaleProgress, type ProgressListener } from '../progress';
 import { compareJournal, type JournalComparison } from './compareJournal';
 import { selectRestoredRows } from './selectRestoredRows';
+
+const INSERT_PAGE_SIZE = 100;
 
 export interface RestorePreview {
   exportedJournal: Journal;
@@ -39,14 +43,29 @@ export function restoreJournal(
     // A reply or a draft may have been stored since the preview.
     const comparison = await compareJournal(transaction, exportedJournal, onCompareProgress);
     const restoredRows = selectRestoredRows(comparison.missing, selectedMemoryItemIds);
-    const totalRowCount = countEntities(restoredRows);
-    let insertedRowCount = 0;
-    for (const table of TABLE_NAMES) {
-      for (const entity of restoredRows[table]) {
-        await insertEntity(transaction, table, entity);
-        onInsertProgress(++insertedRowCount / totalRowCount);
-      }
-    }
+    await insertJournal(transaction, restoredRows, onInsertProgress);
     return { ...comparison, missing: restoredRows };
   });
+}
+
+async function insertJournal(
+  transaction: Transaction,
+  journal: Journal,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const totalRowCount = countEntities(journal);
+  let insertedRowCount = 0;
+  for (const table of TABLE_NAMES.filter((name) => name !== 'drafts')) {
+    for (let index = 0; index < journal[table].length; index += INSERT_PAGE_SIZE) {
+      const entities = journal[table].slice(index, index + INSERT_PAGE_SIZE);
+      await insertEntities(transaction, table, entities);
+      insertedRowCount += entities.length;
+      onProgress(insertedRowCount / totalRowCount);
+    }
+  }
+  // One by one, because saveDraft skips a draft whose owner was not restored.
+  for (const draft of journal.drafts) {
+    await saveDraft(transaction, draft);
+    onProgress(++insertedRowCount / totalRowCount);
+  }
 }
