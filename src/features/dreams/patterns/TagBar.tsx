@@ -50,5 +50,5 @@ export function TagBar({ tagCount, maxDreamCount, onPress }: TagBarProps): React
 const styles = StyleSheet.create({
   bar: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs },
   labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
