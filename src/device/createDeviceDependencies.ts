@@ -1,9 +1,10 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { Storage } from 'expo-sqlite/kv-store';
 
 import type { AppDependencies } from '@/types/dependencies';
 
 import { createStoreBilling } from './createStoreBilling';
+import { deleteDeviceDatabase } from './deleteDeviceDatabase';
 import { deviceBiometrics } from './deviceBiometrics';
 import { deviceCrypto } from './deviceCrypto';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
@@ -19,7 +20,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     apiUrl,
     createWebSocket: (url) => new WebSocket(url),
     openDatabase: (fileName) => openDatabaseAsync(fileName, { useNewConnection: true }),
-    deleteDatabase: deleteDatabaseAsync,
+    deleteDatabase: deleteDeviceDatabase,
     preferenceStore: Storage,
     secureStore,
     crypto: deviceCrypto,
