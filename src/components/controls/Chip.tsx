@@ -61,8 +61,9 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 36,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
