@@ -38,6 +38,8 @@ export { DateTimeDialog } from './overlays/DateTimeDialog';
 export { Dialog } from './overlays/Dialog';
 export { DialogProvider, useDialogs } from './overlays/DialogProvider';
 export { Layer } from './overlays/Layer';
+export { MessageDialog } from './overlays/MessageDialog';
 export { Sheet } from './overlays/Sheet';
 export { ToastProvider, useToasts } from './overlays/ToastProvider';
+export { useProgressDialog } from './overlays/useProgressDialog';
 export { ThemedText } from './ThemedText';
