@@ -32,7 +32,11 @@ export function MemorySections({ overview, isMemoryEnabled }: MemorySectionsProp
   };
   const { selectedItemIds, narrativeStatus, narrativeProposal } = overview;
   const narrativeFooter = narrativeProposal ? (
-    <NarrativeProposalCard proposal={narrativeProposal} isMemoryEnabled={isMemoryEnabled} />
+    <NarrativeProposalCard
+      proposal={narrativeProposal}
+      hasCurrentNarrative={Boolean(queries.narrative.data?.length)}
+      isMemoryEnabled={isMemoryEnabled}
+    />
   ) : (
     isMemoryEnabled && <NarrativeOffer status={narrativeStatus} />
   );

@@ -5,7 +5,6 @@ import { Button, Card, MarkdownText, Notice, ThemedText } from '@/components';
 import { AiLabel } from '@/features/safety/AiLabel';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
-import { useCurrentNarrativeQuery } from '@/queries/memoryItems';
 import type { NarrativeProposal } from '@/storage/narrativeProposalRepository';
 import { spacing, useTheme } from '@/theme';
 
@@ -14,18 +13,19 @@ import { ReportButton } from '../ReportButton';
 
 interface NarrativeProposalCardProps {
   proposal: NarrativeProposal;
+  hasCurrentNarrative: boolean;
   isMemoryEnabled: boolean;
 }
 
 export function NarrativeProposalCard({
   proposal: { text, isWithheld },
+  hasCurrentNarrative,
   isMemoryEnabled,
 }: NarrativeProposalCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { data: currentNarrative } = useCurrentNarrativeQuery();
   const { acceptProposal, dismissProposal } = useProposalActions();
-  const hintKey = currentNarrative ? 'replacementHint' : 'proposalHint';
+  const hintKey = hasCurrentNarrative ? 'replacementHint' : 'proposalHint';
   useAnnouncement(t('memory.narrative.proposalTitle'));
   return (
     <Card style={{ borderColor: colors.accent }}>
