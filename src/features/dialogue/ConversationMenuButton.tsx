@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 
 import { ActionRow, IconButton, RowGroup, Sheet, useDialogs } from '@/components';
 import { useSourceDeletion } from '@/features/memory/useSourceDeletion';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useTranslation } from '@/i18n';
 import { deleteConversation } from '@/storage/conversationRepository';
 import type { Conversation } from '@/types/entities';
 
-import { cancelPendingReply } from './pendingReplies';
+import { cancelPendingReply } from './sending/pendingReplies';
 import { useConversationEnd } from './useConversationEnd';
-import { useGuardedAction } from './useGuardedAction';
 import { useSourceLink } from './useSourceLink';
 
 type MenuAction = () => Promise<void> | void;

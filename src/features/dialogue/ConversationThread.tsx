@@ -8,9 +8,9 @@ import { useInitialDraftQuery } from '@/queries/drafts';
 import type { ConversationSummary } from '@/storage/conversationSummaries';
 import type { Message } from '@/types/entities';
 
-import { Composer, type ComposerHandle } from './Composer';
-import { MessageList } from './MessageList';
-import { useMessageSender } from './useMessageSender';
+import { Composer, type ComposerHandle } from './composer/Composer';
+import { MessageList } from './messages/MessageList';
+import { useMessageSender } from './sending/useMessageSender';
 
 interface ConversationThreadProps {
   conversation: ConversationSummary;

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useEndConversationMutation } from '@/queries/conversations';
 
-import { cancelPendingReply } from './pendingReplies';
+import { cancelPendingReply } from './sending/pendingReplies';
 
 /** Returns a function that cancels any pending reply and ends the conversation, even offline. */
 export function useConversationEnd(conversationId: string): () => Promise<void> {

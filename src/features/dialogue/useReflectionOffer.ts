@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAiAccess } from '@/features/auth/useAiAccess';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useUserSettingsQuery } from '@/queries/userSettings';
 import type { ConversationSummary } from '@/storage/conversationSummaries';
 
-import { usePendingReply } from './pendingReplies';
+import { usePendingReply } from './sending/pendingReplies';
 import { useConversationEnd } from './useConversationEnd';
-import { useGuardedAction } from './useGuardedAction';
 
 /**
  * Returns a function that ends `conversation` if it is active, and asks for memory suggestions.

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryBoundary, Screen } from '@/components';
 import { ConversationMenuButton } from '@/features/dialogue/ConversationMenuButton';
 import { ConversationThread } from '@/features/dialogue/ConversationThread';
-import { PersonaChip } from '@/features/dialogue/PersonaChip';
+import { PersonaChip } from '@/features/dialogue/personas/PersonaChip';
 import { CrisisButton } from '@/features/safety/CrisisButton';
 import type { RouteProps } from '@/navigation/routes';
 import { useConversationQuery } from '@/queries/conversations';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Screen, ScrollContent, ThemedText } from '@/components';
 import { useDependencies } from '@/contexts/DependenciesContext';
-import { PersonaOptions, type PersonaChoice } from '@/features/dialogue/PersonaOptions';
-import { useGuardedAction } from '@/features/dialogue/useGuardedAction';
+import { PersonaOptions, type PersonaChoice } from '@/features/dialogue/personas/PersonaOptions';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { useStartConversationMutation } from '@/queries/conversations';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import * as messageRowModule from '@/features/dialogue/MessageRow';
+import * as messageRowModule from '@/features/dialogue/messages/MessageRow';
 import { ANSWERED_MESSAGES, renderConversation, sendMessage } from '@tests/support/dialogue';
 import { enterText } from '@tests/support/interactions';
 

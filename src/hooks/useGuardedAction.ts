@@ -1,5 +1,6 @@
-import { useToasts } from '@/components';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useToasts } from '@/components/overlays/ToastProvider';
+
+import { useSingleFlight } from './useSingleFlight';
 
 /** Wraps `action` so that a double tap runs it once, and a failure shows a toast. */
 export function useGuardedAction<Arguments extends unknown[]>(

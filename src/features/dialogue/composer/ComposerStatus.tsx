@@ -8,9 +8,9 @@ import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 import type { Conversation } from '@/types/entities';
 
-import { findSendRestriction } from './findSendRestriction';
 import { RestrictionNotice } from './RestrictionNotice';
-import { useConversationEnd } from './useConversationEnd';
+import { findSendRestriction } from '../sending/findSendRestriction';
+import { useConversationEnd } from '../useConversationEnd';
 
 const LOW_MESSAGE_COUNT = 5;
 const NEAR_MAX_LENGTH_FRACTION = 0.8;

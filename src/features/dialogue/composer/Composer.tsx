@@ -11,7 +11,7 @@ import { countCodePoints } from '@/utils/codePoints';
 
 import { ComposerStatus } from './ComposerStatus';
 import { useMessageDraft, type MessageDraft } from './useMessageDraft';
-import type { MessageSender } from './useMessageSender';
+import type { MessageSender } from '../sending/useMessageSender';
 
 const MAX_INPUT_HEIGHT_FRACTION = 0.18;
 

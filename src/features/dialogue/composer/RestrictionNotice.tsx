@@ -6,8 +6,8 @@ import { usePlan } from '@/features/subscription/usePlan';
 import { useTranslation, type TranslationKey } from '@/i18n';
 import type { Conversation } from '@/types/entities';
 
-import type { SendRestriction } from './findSendRestriction';
-import { usePersonaSwitch } from './usePersonaSwitch';
+import { usePersonaSwitch } from '../personas/usePersonaSwitch';
+import type { SendRestriction } from '../sending/findSendRestriction';
 
 const NOTICES: Record<SendRestriction, { icon: IconName; messageKey: TranslationKey }> = {
   persona_locked: { icon: 'lock', messageKey: 'dialogue.restriction.personaLocked' },

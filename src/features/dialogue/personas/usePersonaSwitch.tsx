@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Sheet, useDialogs } from '@/components';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useTranslation } from '@/i18n';
 import { useSwitchPersonaMutation } from '@/queries/conversations';
 import type { Conversation } from '@/types/entities';
 
 import { PersonaOptions, type PersonaChoice } from './PersonaOptions';
-import { useGuardedAction } from './useGuardedAction';
 
 /** Returns a function that asks for a persona and switches `conversation` to it. */
 export function usePersonaSwitch(conversation: Conversation): () => void {

@@ -8,7 +8,7 @@ import { useInitialDraftQuery } from '@/queries/drafts';
 import type { ConversationSummary } from '@/storage/conversationSummaries';
 import { spacing } from '@/theme';
 
-import { useReflectionOffer } from './useReflectionOffer';
+import { useReflectionOffer } from '../useReflectionOffer';
 
 export function EndedConversationActions({
   conversation,

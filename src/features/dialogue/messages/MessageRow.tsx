@@ -6,12 +6,12 @@ import type { Conversation, Message, Stored } from '@/types/entities';
 
 import { AiNotice } from './AiNotice';
 import { isAiNoticeDue } from './isAiNoticeDue';
-import type { PendingReply } from './PendingReply';
 import { PersonaReply } from './PersonaReply';
 import { StreamingReply } from './StreamingReply';
 import { SystemMessage } from './SystemMessage';
 import { UnreadableMessage } from './UnreadableMessage';
 import { UserMessage, type UnsentMessageActions } from './UserMessage';
+import type { PendingReply } from '../sending/PendingReply';
 
 interface MessageRowProps {
   conversation: Conversation;

@@ -9,6 +9,7 @@ import { useAiAccess } from '@/features/auth/useAiAccess';
 import { containsCrisisLanguage } from '@/features/safety/containsCrisisLanguage';
 import { useCrisisSignal } from '@/features/safety/useCrisisSignal';
 import { usePlan } from '@/features/subscription/usePlan';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useTranslation } from '@/i18n';
 import { useFlagMessageMutation } from '@/queries/messages';
 import {
@@ -23,8 +24,7 @@ import { findSendRestriction, type SendRestriction } from './findSendRestriction
 import { getPaywallReason } from './getPaywallReason';
 import { isStopCommand } from './isStopCommand';
 import { findPendingReply } from './pendingReplies';
-import { useConversationEnd } from './useConversationEnd';
-import { useGuardedAction } from './useGuardedAction';
+import { useConversationEnd } from '../useConversationEnd';
 import { useReplyRequest } from './useReplyRequest';
 
 export interface MessageSender {

@@ -12,9 +12,9 @@ import { ConversationIntro } from './ConversationIntro';
 import { EndedConversationActions } from './EndedConversationActions';
 import { InvertedList } from './InvertedList';
 import { MessageRow } from './MessageRow';
-import { usePendingReply } from './pendingReplies';
 import { useMessageAnchor } from './useMessageAnchor';
 import type { UnsentMessageActions } from './UserMessage';
+import { usePendingReply } from '../sending/pendingReplies';
 
 interface MessageListProps extends UnsentMessageActions {
   conversation: ConversationSummary;

@@ -2,11 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { invalidateConversationQueries } from '@/queries/conversations';
 import { useMoveMessageToDraftMutation } from '@/queries/messages';
 import type { Message } from '@/types/entities';
 
-import { useGuardedAction } from './useGuardedAction';
 
 export interface MessageDraft {
   text: string;

@@ -5,8 +5,8 @@ import { ThemedText } from '@/components';
 import { useTranslation } from '@/i18n';
 import { MIN_TOUCH_SIZE, useTheme } from '@/theme';
 
-import type { PendingReply } from './PendingReply';
 import { ReplyHeader } from './ReplyHeader';
+import type { PendingReply } from '../sending/PendingReply';
 
 /** A screen reader gets one fixed label here, and hears the text once the reply is complete. */
 export function StreamingReply({ pendingReply }: { pendingReply: PendingReply }): ReactNode {

@@ -7,7 +7,7 @@ import { spacing } from '@/theme';
 import type { Conversation } from '@/types/entities';
 
 import { AiNotice } from './AiNotice';
-import { useSourceLink } from './useSourceLink';
+import { useSourceLink } from '../useSourceLink';
 
 const QUESTION_KEYS = ['first', 'second', 'third'] as const;
 const MIN_WINDOW_HEIGHT_FOR_EMBLEM = 700;
