@@ -10,7 +10,12 @@ from httpx_sse import aconnect_sse
 
 from app.core.settings import ModelSettings
 from app.llm.completion import StreamedCompletion
-from app.llm.errors import ProviderError, ProviderFailedError, ProviderTimeoutError
+from app.llm.errors import (
+    ProviderError,
+    ProviderFailedError,
+    ProviderTimeoutError,
+    ProviderUnavailableError,
+)
 from app.llm.prompt import OutputT, Prompt, build_request_body
 
 logger = logging.getLogger(__name__)
@@ -41,6 +46,8 @@ async def generate_output(
                 if completion.is_finished:
                     break
         return completion.parse_output(prompt.output_class)
+    except (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout) as connect_error:
+        error = ProviderUnavailableError(type(connect_error).__name__)
     except (TimeoutError, httpx.TimeoutException):
         error = ProviderTimeoutError()
     except httpx.HTTPError as http_error:
@@ -57,7 +64,7 @@ async def _stream_chunks(
 ) -> AsyncGenerator[str]:
     async with aconnect_sse(http_client, "POST", "chat/completions", json=body) as source:
         if not source.response.is_success:
-            raise ProviderFailedError(f"HTTP {source.response.status_code}")
+            raise ProviderUnavailableError(f"HTTP {source.response.status_code}")
         async with aclosing(source.aiter_sse()) as events:
             async for event in events:
                 if event.data == "[DONE]":

@@ -25,6 +25,10 @@ class ProviderFailedError(ProviderError):
         super().__init__(f"The model provider failed: {reason}.")
 
 
+class ProviderUnavailableError(ProviderFailedError):
+    """The provider did not accept the request, so it bills nothing for it."""
+
+
 class InvalidOutputError(ProviderFailedError):
     def __init__(self) -> None:
         super().__init__("output does not match the schema")

@@ -8,7 +8,13 @@ from sqlalchemy.orm import Mapped, mapped_column
 from app.core.database import Base
 
 UsageKind = Literal[
-    "persona_message", "interpretation", "suggestion", "weekly_narrative", "narrative", "report"
+    "persona_message",
+    "interpretation",
+    "suggestion",
+    "weekly_narrative",
+    "narrative",
+    "report",
+    "refund",
 ]
 
 

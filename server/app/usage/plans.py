@@ -24,6 +24,7 @@ PLANS = Plans(
 SUGGESTIONS_PER_DAY = 20
 NARRATIVES_PER_DAY = 10
 REPORTS_PER_DAY = 50
+REFUNDS_PER_DAY = 50
 
 
 def get_plan_limits(entitlement: Entitlement) -> PlanLimits:

@@ -12,8 +12,13 @@ from sqlalchemy.sql.dml import ReturningInsert
 
 from app.accounts.models import Account
 from app.context import AppContext
+from app.llm.errors import ProviderUnavailableError
 from app.usage.models import UsageCounter
+from app.usage.plans import REFUNDS_PER_DAY
 from app.usage.quotas import Quota
+
+# The provider bills a refusal or invalid output, and a client can cause either on purpose.
+REFUND_QUOTA = Quota("refund", REFUNDS_PER_DAY)
 
 
 @asynccontextmanager
@@ -26,10 +31,22 @@ async def reserve_usage(context: AppContext, account: Account, quota: Quota) -> 
     resets_at = await _increment_counter(context, account, quota)
     try:
         yield
-    except Exception:
+    except Exception as error:
         # The shield completes the refund even if the client disconnects during it.
-        await asyncio.shield(_decrement_counter(context, account, quota, resets_at))
+        await asyncio.shield(_refund_request(context, account, quota, resets_at, error))
         raise
+
+
+async def _refund_request(
+    context: AppContext, account: Account, quota: Quota, resets_at: datetime, error: Exception
+) -> None:
+    """Always refund a provider outage, and refund any other `error` within REFUND_QUOTA."""
+    if not isinstance(error, ProviderUnavailableError):
+        try:
+            await _increment_counter(context, account, REFUND_QUOTA)
+        except REFUND_QUOTA.error_class:
+            return
+    await _decrement_counter(context, account, quota, resets_at)
 
 
 async def _increment_counter(context: AppContext, account: Account, quota: Quota) -> datetime:

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from app.core.schemas import MAX_BODY_BYTES
 from app.llm.prompt import read_prompt_section
 from app.usage.models import UsageCounter
+from app.usage.plans import REFUNDS_PER_DAY
 from dev.http_server import serve_app
 from dev.model_provider import FakeModelProvider
 from tests.support.ai_requests import (
@@ -17,8 +18,15 @@ from tests.support.ai_requests import (
     get_system_prompt,
     post_request,
 )
+from tests.support.usage import set_request_count
 
 pytestmark = pytest.mark.parametrize("path", MODEL_PATHS)
+
+
+async def count_charged_requests(context):
+    query = select(func.sum(UsageCounter.request_count)).where(UsageCounter.kind != "refund")
+    async with context.session_factory() as session:
+        return await session.scalar(query)
 
 
 async def test_route_requires_a_token(client, path):
@@ -50,8 +58,39 @@ async def test_user_text_does_not_change_the_instructions(
 async def test_provider_failure_costs_nothing(client, context, create_account, path, text):
     await post_request(client, await create_account(), path, text=text)
 
-    async with context.session_factory() as session:
-        assert await session.scalar(select(func.sum(UsageCounter.request_count))) == 0
+    assert await count_charged_requests(context) == 0
+
+
+@pytest.mark.usefixtures("model_provider")
+async def test_refusals_past_the_daily_refund_cap_are_charged(
+    client, context, create_account, path
+):
+    account = await create_account()
+    await set_request_count(context, account, "refund", REFUNDS_PER_DAY - 1)
+
+    await post_request(client, account, path, text="#refuse")
+    await post_request(client, account, path, text="#refuse")
+
+    assert await count_charged_requests(context) == 1
+
+
+@pytest.mark.usefixtures("model_provider")
+async def test_error_status_is_refunded_past_the_cap(client, context, create_account, path):
+    account = await create_account()
+    await set_request_count(context, account, "refund", REFUNDS_PER_DAY)
+
+    await post_request(client, account, path, text="#fail")
+
+    assert await count_charged_requests(context) == 0
+
+
+async def test_connection_failure_is_refunded_past_the_cap(client, context, create_account, path):
+    account = await create_account()
+    await set_request_count(context, account, "refund", REFUNDS_PER_DAY)
+
+    await post_request(client, account, path)
+
+    assert await count_charged_requests(context) == 0
 
 
 async def test_route_recovers_after_a_provider_outage(client, create_account, model_port, path):
