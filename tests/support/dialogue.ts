@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listConversationMessages } from '@/storage/messageRepository';
 import type { ApiSchemas } from '@/types/api';
@@ -88,6 +88,14 @@ export async function renderConversation(options?: ConversationOptions) {
 export async function sendMessage(text: string) {
   await enterText('Message', text);
   await pressButton('Send');
+}
+
+/** Delivers `event` to the app as if the server had sent it on `socket`. */
+export function emitStreamEvent(
+  socket: WebSocket | undefined,
+  event: ApiSchemas['ChatStreamEvent'],
+) {
+  act(() => void socket?.onmessage?.({ data: JSON.stringify(event) } as MessageEvent));
 }
 
 /** Waits until `count` complete replies are shown. */

@@ -31,7 +31,7 @@ export function Composer({ ref, conversation, initialText, sender }: ComposerPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const { text, changeText, insertQuestion, restoreMessage } = useMessageDraft(
+  const { text, changeText, removeSentText, insertQuestion, restoreMessage } = useMessageDraft(
     conversation.id,
     initialText,
   );
@@ -75,7 +75,7 @@ export function Composer({ ref, conversation, initialText, sender }: ComposerPro
           variant="primary"
           accessibilityLabel={t('dialogue.composer.send')}
           disabled={body === ''}
-          onPress={() => sender.sendMessage(body, () => changeText(''))}
+          onPress={() => sender.sendMessage(body, () => removeSentText(body))}
         />
       </View>
     </View>

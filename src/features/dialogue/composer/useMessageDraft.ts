@@ -7,10 +7,11 @@ import { invalidateConversationQueries } from '@/queries/conversations';
 import { useMoveMessageToDraftMutation } from '@/queries/messages';
 import type { Message } from '@/types/entities';
 
-
 export interface MessageDraft {
   text: string;
   changeText(text: string): void;
+  /** Empties the draft, except for any text that was typed after `body` meanwhile. */
+  removeSentText(body: string): void;
   /** Replaces an earlier question that the user has not edited, and keeps any other text. */
   insertQuestion(question: string): void;
   /** Moves an unsent message out of the conversation, to the start of the draft. */
@@ -22,14 +23,21 @@ export function useMessageDraft(conversationId: string, initialText: string): Me
   const { scheduleSave } = useDraftAutosave({ kind: 'message', ownerId: conversationId });
   const { mutateAsync: moveMessageToDraft } = useMoveMessageToDraftMutation();
   const queryClient = useQueryClient();
+  const latestText = useRef(initialText);
   const lastQuestion = useRef('');
 
   // Lists mark drafts. This cleanup follows that of useDraftAutosave, so they read its last write.
   useEffect(() => () => void invalidateConversationQueries(queryClient), [queryClient]);
 
   function changeText(nextText: string): void {
+    latestText.current = nextText;
     setText(nextText);
     scheduleSave(nextText);
+  }
+
+  function removeSentText(body: string): void {
+    const currentText = latestText.current.trimStart();
+    changeText(currentText.startsWith(body) ? currentText.slice(body.length).trimStart() : '');
   }
 
   function joinWithText(paragraph: string): string {
@@ -48,5 +56,5 @@ export function useMessageDraft(conversationId: string, initialText: string): Me
     await moveMessageToDraft({ message, draftBody });
   });
 
-  return { text, changeText, insertQuestion, restoreMessage };
+  return { text, changeText, removeSentText, insertQuestion, restoreMessage };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ErrorState, LoadingState, QueryBoundary } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useMessagesQuery } from '@/queries/messages';
+import { hasErrorCode } from '@/services/ApiError';
 import type { ConversationSummary } from '@/storage/conversationSummaries';
 import { spacing } from '@/theme';
 import type { Message } from '@/types/entities';
@@ -15,6 +16,7 @@ import { MessageRow } from './MessageRow';
 import { useMessageAnchor } from './useMessageAnchor';
 import type { UnsentMessageActions } from './UserMessage';
 import { usePendingReply } from '../sending/pendingReplies';
+import { useLatestReply } from '../sending/useLatestReply';
 
 interface MessageListProps extends UnsentMessageActions {
   conversation: ConversationSummary;
@@ -32,6 +34,10 @@ export function MessageList({
   const [anchorId, setAnchorId] = useMessageAnchor(conversation, highlightedMessageId);
   const query = useMessagesQuery(conversation.id, anchorId);
   const pendingReply = usePendingReply(conversation.id);
+  const latestReply = useLatestReply(conversation.id);
+  const refusedMessageId = hasErrorCode(latestReply?.error, 'provider_refused')
+    ? latestReply?.variables?.userMessage.id
+    : undefined;
   const newestLoadedId = query.data?.[0]?.id ?? null;
   const hasLaterMessages = anchorId !== undefined && newestLoadedId !== conversation.lastMessageId;
 
@@ -94,6 +100,7 @@ export function MessageList({
                 message={item}
                 previousMessage={messages[index + 1]}
                 pendingReply={pendingReply}
+                wasRefused={item.id === refusedMessageId}
                 isHighlighted={item.id === highlightedMessageId}
                 unsentActions={unsentActions}
               />

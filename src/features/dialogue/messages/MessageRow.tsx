@@ -18,6 +18,7 @@ interface MessageRowProps {
   message: Stored<Message>;
   previousMessage: Message | undefined;
   pendingReply: PendingReply | undefined;
+  wasRefused: boolean;
   isHighlighted: boolean;
   unsentActions: UnsentMessageActions;
 }
@@ -27,6 +28,7 @@ export function MessageRow({
   message,
   previousMessage,
   pendingReply,
+  wasRefused,
   isHighlighted,
   unsentActions,
 }: MessageRowProps): ReactNode {
@@ -53,6 +55,8 @@ export function MessageRow({
       <UserMessage
         message={message}
         hasFailed={isUnsent && !isAwaitingReply}
+        // A provider's content filter can refuse a message about self-harm before any flag is set.
+        hasHelpLink={message.safetyFlag || wasRefused}
         actions={conversation.status === 'active' ? unsentActions : undefined}
       />
     );

@@ -17,11 +17,18 @@ export interface UnsentMessageActions {
 interface UserMessageProps {
   message: Message;
   hasFailed: boolean;
+  /** Applies only to a failed message. Otherwise the link is under the reply. */
+  hasHelpLink: boolean;
   /** Undefined once the conversation has ended. */
   actions: UnsentMessageActions | undefined;
 }
 
-export function UserMessage({ message, hasFailed, actions }: UserMessageProps): ReactNode {
+export function UserMessage({
+  message,
+  hasFailed,
+  hasHelpLink,
+  actions,
+}: UserMessageProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const borderColor = hasFailed ? colors.danger : colors.border;
@@ -54,7 +61,7 @@ export function UserMessage({ message, hasFailed, actions }: UserMessageProps): 
               />
             </View>
           )}
-          {message.safetyFlag && <CrisisLink />}
+          {hasHelpLink && <CrisisLink />}
         </View>
       )}
     </View>

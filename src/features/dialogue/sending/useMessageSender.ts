@@ -17,6 +17,7 @@ import {
   storeUserMessage,
   type OutgoingMessage,
 } from '@/storage/conversationChanges';
+import { getConversation } from '@/storage/conversationRepository';
 import type { Conversation, Message } from '@/types/entities';
 import { countCodePoints } from '@/utils/codePoints';
 
@@ -81,19 +82,28 @@ export function useMessageSender(
     },
   });
 
-  /** Resolves with false once the user has been told why `message` cannot be sent now. */
-  async function checkCanSend(message: OutgoingMessage): Promise<boolean> {
+  /** Stores and sends `message`, unless a check refuses it and tells the user why. */
+  async function submitMessage(
+    message: OutgoingMessage,
+    storeMessage: () => Promise<Message>,
+  ): Promise<void> {
+    // `conversation` does not yet show a persona switch or an end that is still being stored.
+    const current = await database.runTransaction((transaction) =>
+      getConversation(transaction, conversation.id),
+    );
+    if (current?.status !== 'active') {
+      return;
+    }
     if (findPendingReply(queryClient, conversation.id)) {
-      showErrorMessage(t('dialogue.composer.replyPending'));
-      return false;
+      return showErrorMessage(t('dialogue.composer.replyPending'));
     }
-    const length = countCodePoints(message.body);
-    const restriction = findSendRestriction(plan, conversation.personaId, length);
+    const restriction = findSendRestriction(plan, current.personaId, countCodePoints(message.body));
     if (restriction) {
-      showRestriction(message, restriction);
-      return false;
+      return showRestriction(message, restriction);
     }
-    return requestAiAccess();
+    if (await requestAiAccess()) {
+      requestReply(await storeMessage(), current.personaId);
+    }
   }
 
   async function sendMessage(body: string, clearDraft: () => void): Promise<void> {
@@ -107,20 +117,19 @@ export function useMessageSender(
       reportCrisisSignal();
     }
     const message = { id: crypto.createUuid(), conversationId: conversation.id, body, safetyFlag };
-    if (await checkCanSend(message)) {
-      requestReply(
-        await database.runTransaction((transaction) => storeUserMessage(transaction, message)),
+    await submitMessage(message, async () => {
+      const storedMessage = await database.runTransaction((transaction) =>
+        storeUserMessage(transaction, message),
       );
       clearDraft();
-    }
+      return storedMessage;
+    });
   }
 
-  async function retryMessage(message: Message): Promise<void> {
-    if (await checkCanSend(message)) {
-      requestReply(
-        await database.runTransaction((transaction) => moveMessageToEnd(transaction, message)),
-      );
-    }
+  function retryMessage(message: Message): Promise<void> {
+    return submitMessage(message, () =>
+      database.runTransaction((transaction) => moveMessageToEnd(transaction, message)),
+    );
   }
 
   return {

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useToasts } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
@@ -14,11 +16,12 @@ import { streamReply } from '@/services/streamReply';
 import { storeReply } from '@/storage/conversationChanges';
 import { listChatHistory } from '@/storage/messageRepository';
 import type { ApiSchemas } from '@/types/api';
-import type { Conversation, Message } from '@/types/entities';
+import type { Conversation, Message, PersonaId } from '@/types/entities';
 
 import { SEND_RESTRICTIONS, type SendRestriction } from './findSendRestriction';
 import { getReplyMutationKey } from './pendingReplies';
 import { PendingReply } from './PendingReply';
+import { useLatestReply } from './useLatestReply';
 
 const MAX_REQUEST_MESSAGE_COUNT = 20;
 
@@ -32,7 +35,7 @@ interface ReplyCallbacks {
 export function useReplyRequest(
   conversation: Conversation,
   { onSafetyFlag, onRestriction }: ReplyCallbacks,
-): (userMessage: Message) => void {
+): (userMessage: Message, personaId: PersonaId) => void {
   const { locale } = useTranslation();
   const { apiUrl, createWebSocket, crypto } = useDependencies();
   const { api } = useSession();
@@ -40,6 +43,17 @@ export function useReplyRequest(
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { mutate: refreshAccount } = useRefreshAccountMutation();
+  const navigation = useNavigation();
+  const latestReply = useLatestReply(conversation.id);
+  const wasCancelled = hasErrorCode(latestReply?.error, 'cancelled');
+
+  useAnnouncement(latestReply?.data);
+  // A cancelled reply counts. Ending makes no network call, so the count is fetched on leaving.
+  useEffect(() => {
+    if (wasCancelled) {
+      return navigation.addListener('beforeRemove', () => refreshAccount());
+    }
+  }, [navigation, refreshAccount, wasCancelled]);
 
   function loadRequest({
     userMessage,
@@ -81,7 +95,6 @@ export function useReplyRequest(
     mutationKey: getReplyMutationKey(conversation.id),
     mutationFn: receiveReply,
     onSettled(_replyBody, error, { userMessage }) {
-      // Ending a conversation makes no network call, not even for the usage count.
       if (hasErrorCode(error, 'cancelled')) {
         return;
       }
@@ -94,7 +107,6 @@ export function useReplyRequest(
       }
     },
   });
-  useAnnouncement(mutation.data);
 
-  return (userMessage) => mutation.mutate(new PendingReply(userMessage, conversation.personaId));
+  return (userMessage, personaId) => mutation.mutate(new PendingReply(userMessage, personaId));
 }

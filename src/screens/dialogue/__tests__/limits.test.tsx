@@ -25,6 +25,18 @@ it('counts down the last messages of the day', async () => {
   expect(await screen.findByText(/^1 message left today\. Resets at \d/)).toBeOnTheScreen();
 });
 
+it('counts a reply that stop cancelled', async () => {
+  await renderConversation({ account: { messageCount: 18 } });
+  await sendMessage('I said yes again #stall');
+  await screen.findByText(/^You put it plainly/);
+  await sendMessage('stop');
+
+  await pressButton('New conversation');
+  await pressButton(/^Mirror\./);
+
+  expect(await screen.findByText(/^1 message left today/)).toBeOnTheScreen();
+});
+
 it('counts code points near the length limit', async () => {
   await renderConversation();
 

@@ -1,7 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import * as messageRowModule from '@/features/dialogue/messages/MessageRow';
-import { ANSWERED_MESSAGES, renderConversation, sendMessage } from '@tests/support/dialogue';
+import {
+  ANSWERED_MESSAGES,
+  emitStreamEvent,
+  renderConversation,
+  sendMessage,
+} from '@tests/support/dialogue';
 import { enterText } from '@tests/support/interactions';
 
 const renderRow = jest.spyOn(messageRowModule, 'MessageRow');
@@ -24,8 +29,7 @@ it('renders no message row when a reply grows', async () => {
   await screen.findByText(/^Two things stand|^You put it plainly|^That sounds/);
   const renderCount = renderRow.mock.calls.length;
 
-  const data = JSON.stringify({ type: 'delta', text: 'A further delta.' });
-  act(() => void sockets[0]?.onmessage?.({ data } as MessageEvent));
+  emitStreamEvent(sockets[0], { type: 'delta', text: 'A further delta.' });
 
   expect(screen.getByText(/A further delta\./)).toBeOnTheScreen();
   expect(renderRow).toHaveBeenCalledTimes(renderCount);

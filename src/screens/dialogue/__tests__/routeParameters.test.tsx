@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { DialogueRoutes } from '@/navigation/routes/dialogue';
-import { buildDream } from '@dev/factories';
+import { buildAssociationItem, buildAssociationSession, buildDream } from '@dev/factories';
 import {
   FIRST_MIRROR_REPLY,
+  renderConversation,
   renderConversationList,
   sendMessage,
   waitForReplies,
@@ -57,6 +58,21 @@ describe('a conversation started from a dream', () => {
 
     expect(await screen.findByText(dream.narrative)).toBeOnTheScreen();
   });
+});
+
+it('links a conversation back to its word test', async () => {
+  const session = buildAssociationSession();
+  await renderConversation({
+    conversation: { systemPromptKey: 'associationTest', sourceId: session.id },
+    journal: {
+      associationSessions: [session],
+      associationItems: [buildAssociationItem({ sessionId: session.id, response: 'lighthouse' })],
+    },
+  });
+
+  await pressButton('Open the word test');
+
+  expect(await screen.findAllByText(/lighthouse/)).not.toEqual([]);
 });
 
 describe('a 2,000-message conversation opened at messageId', () => {

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buildMemoryItem } from '@dev/factories';
 import { createTestDependencies } from '@tests/support/createTestDependencies';
 import {
+  emitStreamEvent,
   FIRST_MIRROR_REPLY,
   openConversation,
   renderConversation,
@@ -47,6 +48,27 @@ it('announces the finished reply once', async () => {
   );
 });
 
+it('announces a reply that finishes after the user has left and returned', async () => {
+  const { sockets } = await renderConversation();
+  await sendMessage('I said yes again #stall');
+  await screen.findByText(/^You put it plainly/);
+  await pressButton('Back');
+  await waitFor(() =>
+    expect(
+      screen.queryByLabelText('Message', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
+  );
+  await openConversation({ title: 'I said yes again #stall' });
+
+  emitStreamEvent(sockets[0], { type: 'result', reply: 'Go on.', safetyFlag: false });
+
+  await waitFor(() =>
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+      ['Go on.'],
+    ]),
+  );
+});
+
 it('sends once on a double tap', async () => {
   const { requests } = await renderConversation();
   await enterText('Message', 'I said yes again');
@@ -57,6 +79,18 @@ it('sends once on a double tap', async () => {
   await waitForReplies();
 
   expect(requests).toHaveLength(1);
+});
+
+it('keeps a second message as the draft while a reply is pending', async () => {
+  const { sockets } = await renderConversation();
+  await sendMessage('I said yes again #stall');
+  await screen.findByText(/^You put it plainly/);
+
+  await sendMessage('One more thing');
+
+  expect(await screen.findByText(/^A reply is still on its way/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more thing');
+  sockets[0]?.close();
 });
 
 it('cannot send blank text', async () => {
