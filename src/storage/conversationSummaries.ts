@@ -1,18 +1,28 @@
+import type { FieldCodec } from '@/types/database';
 import type { Conversation, Stored } from '@/types/entities';
 import { truncateText } from '@/utils/codePoints';
 
-import {
-  decodeConversation,
-  deleteConversation,
-  getConversation,
-  listConversations,
-} from './conversationRepository';
-import { getDraft } from './draftRepository';
+import { decodeConversation, deleteConversation } from './conversationRepository';
+import { decodeOrNull } from './fieldCodec';
 import type { Transaction } from './JournalDatabase';
-import type { Page, PageRequest } from './pagination';
+import { selectPage, type Page, type PageRequest } from './pagination';
 import type { Row } from './rows';
 
 const MAX_TITLE_LENGTH = 100;
+
+// Subqueries, because a statement for each row would cost several calls into native code.
+const SUMMARY_COLUMNS = `*,
+  (SELECT body FROM drafts WHERE ownerId = conversations.id AND kind = 'message') AS draftBody,
+  EXISTS (SELECT 1 FROM messages WHERE conversationId = conversations.id AND role = 'persona')
+    AS hasReply,
+  (SELECT id FROM messages WHERE conversationId = conversations.id
+    ORDER BY sequence DESC, id DESC LIMIT 1) AS lastMessageId`;
+
+interface SummaryRow extends Row<Conversation> {
+  draftBody: string | null;
+  hasReply: number;
+  lastMessageId: string | null;
+}
 
 /** Before the first message, `title` is the start of the draft. */
 export interface ConversationSummary extends Stored<Conversation> {
@@ -26,11 +36,14 @@ export function buildConversationTitle(firstMessageBody: string): string {
 }
 
 export async function getConversationSummary(
-  transaction: Transaction,
+  { connection, codec }: Transaction,
   id: string,
 ): Promise<ConversationSummary | null> {
-  const conversation = await getConversation(transaction, id);
-  return conversation && summarizeConversation(transaction, conversation);
+  const row = await connection.getFirstAsync<SummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM conversations WHERE id = ?`,
+    [id],
+  );
+  return row && decodeSummary(codec, row);
 }
 
 /** Lists the conversations that have a message or a draft, most recently changed first. */
@@ -38,29 +51,27 @@ export async function listConversationSummaries(
   transaction: Transaction,
   request: PageRequest,
 ): Promise<Page<ConversationSummary>> {
-  const { items, nextCursor } = await listConversations(transaction, request);
-  const summaries = await summarizeConversations(transaction, items);
-  return { items: summaries.filter(hasContent), nextCursor };
+  const { items, nextCursor } = await selectSummaryPage(transaction, request);
+  return { items: items.filter(hasContent), nextCursor };
 }
 
 /** Lists the conversations started from the dream or association session `sourceId`. */
 export async function listSourceConversations(
-  transaction: Transaction,
+  { connection, codec }: Transaction,
   sourceId: string,
 ): Promise<ConversationSummary[]> {
-  const rows = await transaction.connection.getAllAsync<Row<Conversation>>(
-    'SELECT * FROM conversations WHERE sourceId = ? ORDER BY updatedAt DESC',
+  const rows = await connection.getAllAsync<SummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM conversations WHERE sourceId = ? ORDER BY updatedAt DESC`,
     [sourceId],
   );
-  const items = await Promise.all(rows.map((row) => decodeConversation(transaction.codec, row)));
-  return (await summarizeConversations(transaction, items)).filter(hasContent);
+  const summaries = await Promise.all(rows.map((row) => decodeSummary(codec, row)));
+  return summaries.filter(hasContent);
 }
 
 /** Deletes the recent conversations that were left with no message and no draft. */
 export async function deleteEmptyConversations(transaction: Transaction): Promise<void> {
-  const { items } = await listConversations(transaction, { cursor: null });
-  const untitledItems = items.filter(({ title }) => title === '');
-  for (const summary of await summarizeConversations(transaction, untitledItems)) {
+  const { items } = await selectSummaryPage(transaction, { cursor: null });
+  for (const summary of items) {
     if (!hasContent(summary)) {
       await deleteConversation(transaction, summary.id);
     }
@@ -71,30 +82,34 @@ function hasContent({ title, hasDraft, hasReply, isUnreadable }: ConversationSum
   return title !== '' || hasDraft || hasReply || isUnreadable;
 }
 
-function summarizeConversations(
+function selectSummaryPage(
   transaction: Transaction,
-  conversations: Stored<Conversation>[],
-): Promise<ConversationSummary[]> {
-  return Promise.all(conversations.map((item) => summarizeConversation(transaction, item)));
+  request: PageRequest,
+): Promise<Page<ConversationSummary>> {
+  return selectPage(
+    transaction,
+    {
+      table: 'conversations',
+      columns: SUMMARY_COLUMNS,
+      sortColumns: ['updatedAt', 'id'],
+      decodeRow: decodeSummary,
+    },
+    request,
+  );
 }
 
-async function summarizeConversation(
-  transaction: Transaction,
-  conversation: Stored<Conversation>,
+async function decodeSummary(
+  codec: FieldCodec,
+  { draftBody, hasReply, lastMessageId, ...row }: SummaryRow,
 ): Promise<ConversationSummary> {
-  const draft = await getDraft(transaction, { kind: 'message', ownerId: conversation.id });
-  const draftTitle = buildConversationTitle(draft?.body ?? '');
-  const lastMessage = await transaction.connection.getFirstAsync<{ id: string; hasReply: number }>(
-    `SELECT id,
-       EXISTS (SELECT 1 FROM messages WHERE conversationId = ? AND role = 'persona') AS hasReply
-     FROM messages WHERE conversationId = ? ORDER BY sequence DESC, id DESC LIMIT 1`,
-    [conversation.id, conversation.id],
-  );
+  const conversation = await decodeConversation(codec, row);
+  const draftText = draftBody === null ? null : await decodeOrNull(codec, draftBody);
+  const draftTitle = buildConversationTitle(draftText ?? '');
   return {
     ...conversation,
     title: conversation.title || draftTitle,
     hasDraft: draftTitle !== '',
-    hasReply: Boolean(lastMessage?.hasReply),
-    lastMessageId: lastMessage?.id ?? null,
+    hasReply: Boolean(hasReply),
+    lastMessageId,
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, PersonaEmblem, PressableScale, ThemedText } from '@/components';
@@ -14,7 +14,7 @@ interface ConversationCardProps {
   canOfferReflection: boolean;
 }
 
-export function ConversationCard({
+export const ConversationCard = memo(function ConversationCard({
   conversation,
   canOfferReflection,
 }: ConversationCardProps): ReactNode {
@@ -50,7 +50,7 @@ export function ConversationCard({
       {canOfferReflection && <ReflectionButton conversation={conversation} />}
     </Card>
   );
-}
+});
 
 function ReflectionButton({ conversation }: { conversation: ConversationSummary }): ReactNode {
   const { t } = useTranslation();
