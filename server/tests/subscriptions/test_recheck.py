@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from fastapi import Response
 
+from tests.support.ai_requests import get_error, post_request
 from tests.support.store_requests import get_entitlement, put_purchase
 
 
@@ -22,6 +23,15 @@ async def test_refund_ends_access_at_the_hourly_check(
     clock.advance_time(minutes=elapsed_minutes)
 
     assert await get_entitlement(client, account) == expected
+
+
+async def test_premium_call_asks_the_store_when_a_check_is_due(client, account, purchase, clock):
+    purchase.state = "revoked"
+    clock.advance_time(hours=1)
+
+    response = await post_request(client, account, "/chat", personaId="wise")
+
+    assert get_error(response) == (402, "persona_locked")
 
 
 async def test_renewal_is_found_at_expiry_despite_a_recent_check(client, account, purchase, clock):

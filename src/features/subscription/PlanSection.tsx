@@ -17,7 +17,7 @@ export function PlanSection(): ReactNode {
     <RowGroup title={t('subscription.plan.title')}>
       {entitlement === 'premium' && entitlementExpiresAt !== null ? (
         <RowContent
-          icon="sun"
+          icon="star"
           label={t('subscription.premiumName')}
           description={t('subscription.plan.periodEnd', {
             date: formatDate(new Date(entitlementExpiresAt), 'date'),
@@ -25,7 +25,7 @@ export function PlanSection(): ReactNode {
         />
       ) : (
         <ActionRow
-          icon="sunrise"
+          icon="star"
           label={t('subscription.plan.free')}
           description={t('subscription.plan.seePremium')}
           onPress={() => navigation.navigate('Paywall', { reason: 'settings' })}

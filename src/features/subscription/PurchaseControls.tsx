@@ -25,12 +25,18 @@ export function PurchaseControls({ runningAction, runAction }: PurchaseFlow): Re
     <>
       <OfflineNotice />
       {plan && !isOffline && (
-        <ThemedText variant="heading" align="center">
-          {t(`subscription.price.${plan.period.unit}`, {
-            price: plan.price,
-            count: plan.period.count,
-          })}
-        </ThemedText>
+        <View>
+          <ThemedText variant="heading" align="center">
+            {t(`subscription.price.${plan.period.unit}`, {
+              price: plan.price,
+              count: plan.period.count,
+            })}
+          </ThemedText>
+          {/* On a small screen, the full renewal terms are visible only after scrolling. */}
+          <ThemedText variant="caption" color="textSecondary" align="center">
+            {t('subscription.renewalSummary')}
+          </ThemedText>
+        </View>
       )}
       <View>
         <Button

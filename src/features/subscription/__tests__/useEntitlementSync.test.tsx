@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiClient } from '@/services/ApiClient';
 import { ApiError } from '@/services/ApiError';
@@ -29,6 +29,20 @@ it('opens the app with the stored plan if the server is unreachable', async () =
   await openTab('Settings');
 
   expect(await findPremiumPlanRow()).toBeOnTheScreen();
+});
+
+it('opens the app without waiting for the check', async () => {
+  const { dependencies, account } = await prepareSignedInDevice(PREMIUM);
+  let finishCheck = () => {};
+  jest
+    .spyOn(ApiClient.prototype, 'getAccount')
+    .mockReturnValueOnce(new Promise((resolve) => (finishCheck = () => resolve(account))));
+
+  renderApp(dependencies);
+  await openTab('Settings');
+
+  expect(await findPremiumPlanRow()).toBeOnTheScreen();
+  await act(async () => finishCheck());
 });
 
 it('keeps the plan offline only until its expiry', async () => {
