@@ -8,7 +8,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 
 type ChatResponse = ApiSchemas['ChatResponse'];
 
-interface StreamReplyOptions extends Pick<AppDependencies, 'apiUrl' | 'createWebSocket'> {
+interface StreamReplyOptions extends Pick<AppDependencies, 'createWebSocket'> {
   api: ApiClient;
   request: ApiSchemas['ChatRequest'];
   signal: AbortSignal;
@@ -31,12 +31,11 @@ export async function streamReply(options: StreamReplyOptions): Promise<ChatResp
 
 /** Resolves with null only if the socket never opened, so the server has counted nothing. */
 function requestOverSocket(
-  { api, apiUrl, createWebSocket, request, signal, onDelta, onSafetyFlag }: StreamReplyOptions,
+  { api, createWebSocket, request, signal, onDelta, onSafetyFlag }: StreamReplyOptions,
   token: string,
 ): Promise<ChatResponse | null> {
   return new Promise((resolve, reject) => {
-    const baseUrl = apiUrl.replace(/^http/, 'ws').replace(/\/$/, '');
-    const socket = createWebSocket(`${baseUrl}/chat/stream`);
+    const socket = createWebSocket(api.buildStreamUrl());
     let timer = setTimeout(() => settleRequest(null), CONNECT_TIMEOUT_MS);
     let hasOpened = false;
     let isFlagged = false;

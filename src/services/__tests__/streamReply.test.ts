@@ -17,7 +17,6 @@ function startRequest() {
   const result = streamReply({
     ...spies,
     api,
-    apiUrl: 'https://api.example.com',
     signal: abortController.signal,
     request: {
       personaId: 'mirror',

@@ -37,7 +37,7 @@ export function useReplyRequest(
   { onSafetyFlag, onRestriction }: ReplyCallbacks,
 ): (userMessage: Message, personaId: PersonaId) => void {
   const { locale } = useTranslation();
-  const { apiUrl, createWebSocket, crypto } = useDependencies();
+  const { createWebSocket, crypto } = useDependencies();
   const { api } = useSession();
   const { showError } = useToasts();
   const database = useDatabase();
@@ -77,7 +77,6 @@ export function useReplyRequest(
     void invalidateConversationQueries(queryClient);
     const response = await streamReply({
       api,
-      apiUrl,
       createWebSocket,
       request: await loadRequest(pendingReply),
       signal: pendingReply.abortController.signal,
