@@ -45,7 +45,7 @@ export function InvertedList<Item extends { id: string }>({
     }
   }, [scrollKey]);
 
-  // Rows vary in height, so the offset is known only after they have been measured.
+  // The offset needs the heights of the list and its rows. Until a row has one, scrolling fails.
   function scheduleInitialScroll(): void {
     isInitialScrollDue.current = false;
     requestAnimationFrame(() =>
@@ -66,7 +66,9 @@ export function InvertedList<Item extends { id: string }>({
         // On Android, clipping breaks text selection.
         removeClippedSubviews={false}
         contentContainerStyle={styles.content}
-        onContentSizeChange={() => isInitialScrollDue.current && scheduleInitialScroll()}
+        onLayout={({ nativeEvent }) =>
+          isInitialScrollDue.current && nativeEvent.layout.height > 0 && scheduleInitialScroll()
+        }
         onScrollToIndexFailed={scheduleInitialScroll}
         onScroll={({ nativeEvent }) =>
           setIsFarFromBottom(nativeEvent.contentOffset.y > NEAR_BOTTOM_OFFSET)
