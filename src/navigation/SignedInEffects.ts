@@ -1,4 +1,5 @@
 import { useLocaleSync } from '@/features/auth/useLocaleSync';
+import { usePendingReplyCleanup } from '@/features/dialogue/sending/pendingReplies';
 import { useReminderNavigation } from '@/features/reminders/useReminderNavigation';
 import { useReminderSync } from '@/features/reminders/useReminderSync';
 import { useEntitlementSync } from '@/features/subscription/useEntitlementSync';
@@ -9,5 +10,6 @@ export function SignedInEffects(): null {
   useEntitlementSync();
   useReminderSync();
   useReminderNavigation();
+  usePendingReplyCleanup();
   return null;
 }

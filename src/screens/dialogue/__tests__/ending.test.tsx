@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
+import { signOut } from '@tests/support/authSteps';
 import { setNetworkConnected } from '@tests/support/deviceState';
 import {
   ANSWERED_MESSAGES,
@@ -32,6 +33,19 @@ it.each([
     { systemEvent: 'closing' },
   ]);
   expect(sendHttpRequest).not.toHaveBeenCalled();
+});
+
+it('cancels a pending reply on sign-out', async () => {
+  const { sockets } = await renderConversation();
+  await sendMessage('I said yes again #stall');
+  await screen.findByText(/^You put it plainly/);
+  await pressButton('Back');
+
+  await signOut();
+
+  await waitFor(() =>
+    expect(sockets.map((socket) => socket.readyState === socket.OPEN)).toEqual([false]),
+  );
 });
 
 it('ends on stop over the daily limit', async () => {
