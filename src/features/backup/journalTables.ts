@@ -100,10 +100,10 @@ export function addEntity<Name extends TableName>(
   journal[table].push(entity);
 }
 
-/** Returns a key that is unique in the whole journal, such as `dreams/<id>`. */
+/** Returns a key that is unique in `table`. */
 export function getEntityKey<Name extends TableName>(
   table: Name,
   entity: TableEntities[Name],
 ): string {
-  return `${table}/${JOURNAL_TABLES[table].getKey(entity)}`;
+  return JOURNAL_TABLES[table].getKey(entity);
 }

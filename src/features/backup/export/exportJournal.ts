@@ -63,7 +63,7 @@ async function readSnapshot(
     transaction,
     (table, entity, isUnreadable) => {
       if (isUnreadable) {
-        unreadableRows.push(getEntityKey(table, entity));
+        unreadableRows.push(`${table}/${getEntityKey(table, entity)}`);
       }
       // An unreadable conversation has lost only its title, and its messages need the row.
       const isOmitted = isUnreadable && table !== 'conversations';

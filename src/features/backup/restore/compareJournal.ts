@@ -20,56 +20,56 @@ export interface JournalComparison {
   differing: Journal;
 }
 
-interface ExportedRow {
-  table: TableName;
-  entity: TableEntities[TableName];
-  group: keyof JournalComparison;
-}
+type Entity = TableEntities[TableName];
 
 export async function compareJournal(
   transaction: Transaction,
   exportedJournal: Journal,
   onProgress: ProgressListener,
 ): Promise<JournalComparison> {
-  const rows = new Map<string, ExportedRow>();
-  for (const table of TABLE_NAMES) {
-    for (const entity of exportedJournal[table]) {
-      rows.set(getEntityKey(table, entity), { table, entity, group: 'missing' });
-    }
-  }
-
-  await scanJournal(
-    transaction,
-    (table, entity, isUnreadable) => {
-      const row = rows.get(getEntityKey(table, entity));
-      if (row) {
-        row.group = !isUnreadable && isDeepEqual(row.entity, entity) ? 'identical' : 'differing';
-      }
-    },
-    onProgress,
+  // Entities leave these maps as the phone's version of each is found.
+  const unmatchedEntities = new Map(
+    TABLE_NAMES.map((table) => [table, indexEntities(table, exportedJournal[table])]),
   );
-
   const comparison = {
     missing: createEmptyJournal(),
     identical: createEmptyJournal(),
     differing: createEmptyJournal(),
   };
-  for (const row of rows.values()) {
-    const group = isMissingFromDifferingSession(row, comparison) ? 'differing' : row.group;
-    addEntity(comparison[group], row.table, row.entity);
+
+  await scanJournal(
+    transaction,
+    (table, storedEntity, isUnreadable) => {
+      const key = getEntityKey(table, storedEntity);
+      const entity = unmatchedEntities.get(table)?.get(key);
+      if (entity) {
+        const isIdentical = !isUnreadable && isDeepEqual(entity, storedEntity);
+        addEntity(isIdentical ? comparison.identical : comparison.differing, table, entity);
+        unmatchedEntities.get(table)?.delete(key);
+      }
+    },
+    onProgress,
+  );
+
+  for (const [table, entities] of unmatchedEntities) {
+    for (const entity of entities.values()) {
+      const isDiffering = belongsToDifferingSession(entity, comparison);
+      addEntity(isDiffering ? comparison.differing : comparison.missing, table, entity);
+    }
   }
   return comparison;
 }
 
+function indexEntities(table: TableName, entities: Entity[]): Map<string, Entity> {
+  const entitiesByKey = new Map<string, Entity>();
+  entities.forEach((entity) => entitiesByKey.set(getEntityKey(table, entity), entity));
+  return entitiesByKey;
+}
+
 // The phone's unfinished session stays, and could never be finished if it gained every answer.
-function isMissingFromDifferingSession(
-  { entity, group }: ExportedRow,
-  { differing }: JournalComparison,
-): boolean {
+function belongsToDifferingSession(entity: Entity, { differing }: JournalComparison): boolean {
   return (
-    group === 'missing' &&
-    'sessionId' in entity &&
-    differing.associationSessions.some(({ id }) => id === entity.sessionId)
+    'sessionId' in entity && differing.associationSessions.some(({ id }) => id === entity.sessionId)
   );
 }
 

@@ -16,13 +16,13 @@ export function usePasswordPrompt(): (
   options: SecretDialogOptions,
 ) => Promise<PasswordRecord | null> {
   const { apiUrl, crypto } = useDependencies();
-  const { email, birthYear, locale } = useAccount();
+  const { email, locale } = useAccount();
   const { showDialog } = useDialogs();
 
   async function isAcceptedByServer(password: string): Promise<boolean> {
     try {
       // `timeZone` applies only to a new account, which a password cannot create.
-      const request = { email, password, birthYear, locale, timeZone: 'UTC' };
+      const request = { email, password, locale, timeZone: 'UTC' };
       const { token } = await new ApiClient(apiUrl, null).verifyCredentials(request);
       // The token is never stored, so it is harmless if it cannot be revoked.
       await new ApiClient(apiUrl, token).revokeToken().catch(() => undefined);

@@ -1,1 +1,0 @@
-export { FormHeading } from '@/components/layout/FormHeading';
