@@ -51,13 +51,25 @@ test('unlocking returns to the same scroll position', async ({ app, page, t }) =
   await expect(lastFootnote).toBeInViewport();
 });
 
-test('a keyboard cannot move the focus into the locked journal', async ({ app, page, t }) => {
-  await app.openSignedInApp({ account: { password: PASSWORD } });
-  await enableLock({ app, page, t });
-  await backgroundApp(page);
-  await page.getByText(t('lock.biometrics.failure')).waitFor();
+test.describe('after the lock timeout', () => {
+  test.beforeEach(async ({ app, page, t }) => {
+    await app.openSignedInApp({ account: { password: PASSWORD } });
+    await enableLock({ app, page, t });
+    await backgroundApp(page);
+    await page.getByText(t('lock.biometrics.failure')).waitFor();
+  });
 
-  await page.getByRole('button', { name: t('lock.biometrics.action') }).press('Shift+Tab');
+  test('the blur covers the whole screen', async ({ page }) => {
+    expect(await page.getByTestId('blur-background').boundingBox()).toEqual({
+      x: 0,
+      y: 0,
+      ...page.viewportSize(),
+    });
+  });
 
-  await expect(page.getByTestId('lockable-content')).toBeHidden();
+  test('a keyboard cannot move the focus into the journal', async ({ page, t }) => {
+    await page.getByRole('button', { name: t('lock.biometrics.action') }).press('Shift+Tab');
+
+    await expect(page.getByTestId('lockable-content')).toBeHidden();
+  });
 });

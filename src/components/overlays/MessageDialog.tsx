@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Button, Dialog } from '@/components';
 import { useTranslation } from '@/i18n';
+
+import { Dialog } from './Dialog';
+import { Button } from '../controls/Button';
 
 interface MessageDialogProps {
   title: string;

@@ -1,5 +1,4 @@
-import { useToasts } from '@/components';
-import { useProgressDialog } from '@/components/overlays/useProgressDialog';
+import { useProgressDialog, useToasts } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { useRekeyMutation } from './useRekeyMutation';

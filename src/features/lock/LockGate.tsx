@@ -1,11 +1,12 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { DialogProvider, ErrorState, LoadingState, Screen, ToastProvider } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSecuritySettings, useSecuritySettingsQuery } from '@/queries/securitySettings';
 import type { JournalKey } from '@/storage/journalKey';
+import { useTheme } from '@/theme';
 
 import { LockableContent } from './LockableContent';
 import { isJournalProtected } from './lockRules';
@@ -32,6 +33,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
 }
 
 function LockLayers({ children }: PropsWithChildren): ReactNode {
+  const { colors } = useTheme();
   const database = useDatabase();
   const { fileSharing } = useDependencies();
   const settings = useSecuritySettings();
@@ -62,15 +64,22 @@ function LockLayers({ children }: PropsWithChildren): ReactNode {
   }
 
   return (
-    <>
+    // The blurred content has translucent edges.
+    <View style={[styles.layers, { backgroundColor: colors.backgroundGradient[1] }]}>
       <LockableContent isLocked={isLocked}>{hasContent && children}</LockableContent>
       {isLocked && (
-        <ToastProvider>
-          <DialogProvider>
-            <UnlockScreen hasContentBelow={hasContent} onUnlock={unlockJournal} />
-          </DialogProvider>
-        </ToastProvider>
+        <View style={StyleSheet.absoluteFill}>
+          <ToastProvider>
+            <DialogProvider>
+              <UnlockScreen hasContentBelow={hasContent} onUnlock={unlockJournal} />
+            </DialogProvider>
+          </ToastProvider>
+        </View>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  layers: { flex: 1 },
+});

@@ -1,7 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { Layer } from '@/components';
-import { MessageDialog } from '@/components/overlays/MessageDialog';
+import { Layer, MessageDialog } from '@/components';
 import { useTranslation } from '@/i18n';
 import { createRequiredContext } from '@/utils/createRequiredContext';
 

@@ -1,8 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { useDialogs, useToasts } from '@/components';
-import { MessageDialog } from '@/components/overlays/MessageDialog';
-import { useProgressDialog } from '@/components/overlays/useProgressDialog';
+import { MessageDialog, useDialogs, useProgressDialog, useToasts } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useAccount } from '@/contexts/SessionContext';
@@ -10,6 +8,7 @@ import { useWaitUntilUnlocked } from '@/features/lock/useWaitUntilUnlocked';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 import { useUpdateUserSettingsMutation } from '@/queries/userSettings';
+import { deleteEmptyConversations } from '@/storage/conversationSummaries';
 import { getCurrentInstant } from '@/utils/dates';
 
 import { exportJournal } from './exportJournal';
@@ -36,7 +35,11 @@ export function useExport(): () => Promise<void> {
   async function shareExport(): Promise<void> {
     const { zipChunks, unreadableRowCount } = await runWithProgress(
       t('backup.export.progress'),
-      (onProgress) => exportJournal(database, { account, localization, onProgress }),
+      async (onProgress) => {
+        // A journal that cannot be written to must still be exported.
+        await database.runTransaction(deleteEmptyConversations).catch(() => undefined);
+        return exportJournal(database, { account, localization, onProgress });
+      },
     );
     // The system would draw the share sheet above Unlock.
     await waitUntilUnlocked();

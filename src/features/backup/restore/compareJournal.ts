@@ -39,7 +39,7 @@ export async function compareJournal(
 
   await scanJournal(
     transaction,
-    (table, storedEntity, isUnreadable) => {
+    (table: TableName, storedEntity: Entity, isUnreadable: boolean) => {
       const key = getEntityKey(table, storedEntity);
       const entity = unmatchedEntities.get(table)?.get(key);
       if (entity) {

@@ -1,8 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useToasts } from '@/components';
-import { useProgressDialog } from '@/components/overlays/useProgressDialog';
+import { useProgressDialog, useToasts } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSingleFlight } from '@/hooks/useSingleFlight';

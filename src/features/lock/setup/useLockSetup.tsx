@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useDialogs, useToasts } from '@/components';
-import { MessageDialog } from '@/components/overlays/MessageDialog';
+import { MessageDialog, useDialogs, useToasts } from '@/components';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useAccount } from '@/contexts/SessionContext';
 import { usePassphrasePrompt } from '@/features/encryption/usePassphrasePrompt';

@@ -30,7 +30,7 @@ export function UnlockScreen({ hasContentBelow, onUnlock }: UnlockScreenProps): 
   useBackHandler(() => BackHandler.exitApp());
 
   return (
-    <View style={[StyleSheet.absoluteFill, { paddingTop: top }]}>
+    <View style={[styles.screen, { paddingTop: top }]}>
       <BlurBackground isOpaque={!hasContentBelow} />
       <ScrollContent>
         <View style={styles.content}>
@@ -54,6 +54,7 @@ export function UnlockScreen({ hasContentBelow, onUnlock }: UnlockScreenProps): 
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   mark: { alignItems: 'center' },
   message: { marginBottom: spacing.md, textAlign: 'center' },
