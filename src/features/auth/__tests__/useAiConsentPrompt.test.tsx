@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ApiClient } from '@/services/ApiClient';
+import { loadPreferences } from '@/storage/preferenceStorage';
 import { getUserSettings } from '@/storage/userRepository';
 import {
   openConversation,
@@ -93,4 +95,21 @@ it('turns the Settings switch on once the user agrees there', async () => {
   expect(
     await screen.findByRole('switch', { name: 'Send text to AI', checked: true }),
   ).toBeOnTheScreen();
+});
+
+it('refuses a message if the server has changed its provider since launch', async () => {
+  const { getAccount } = ApiClient.prototype;
+  jest.spyOn(ApiClient.prototype, 'getAccount').mockImplementationOnce(async function (
+    this: ApiClient,
+  ) {
+    return { ...(await getAccount.call(this)), modelProviderName: 'Earlier AI' };
+  });
+  const { preferenceStore } = (await renderWithConsent('Earlier AI')).dependencies;
+  await waitFor(async () =>
+    expect((await loadPreferences(preferenceStore)).account?.modelProviderName).toBe('Earlier AI'),
+  );
+
+  await sendMessage(MESSAGE);
+
+  expect(await screen.findByText(/now uses another AI provider/)).toBeOnTheScreen();
 });
