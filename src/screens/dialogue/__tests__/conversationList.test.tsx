@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { JOURNAL_FILE_NAME } from '@/features/backup/archive/archiveFormat';
 import { getConversation, listConversations } from '@/storage/conversationRepository';
 import { listMemoryItems } from '@/storage/memoryItemRepository';
 import { buildConversation, buildMessage } from '@dev/factories';
 import { renderSignedInApp } from '@tests/renderApp';
+import { findSharedFiles } from '@tests/support/backupSteps';
 import { setAppState } from '@tests/support/deviceState';
 import {
   ANSWERED_MESSAGES,
@@ -13,7 +15,7 @@ import {
   sendMessage,
   waitForReplies,
 } from '@tests/support/dialogue';
-import { enterText, pressButton } from '@tests/support/interactions';
+import { enterText, openTab, pressButton } from '@tests/support/interactions';
 
 const EMPTY_LIST_MESSAGE = 'Choose a voice to begin.';
 
@@ -56,6 +58,17 @@ it('deletes an empty conversation when the next one starts', async () => {
     listConversations(transaction, { cursor: null }),
   );
   expect(items).toHaveLength(1);
+});
+
+it('does not export a conversation that was left empty', async () => {
+  const { dependencies } = await renderSignedInApp();
+  await startShadowConversation();
+  await pressButton('Back');
+  await openTab('Settings');
+
+  await pressButton('Export your journal');
+
+  expect(Object.keys(await findSharedFiles(dependencies))).toEqual([JOURNAL_FILE_NAME]);
 });
 
 it('keeps a new conversation that was left with a draft', async () => {
