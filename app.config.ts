@@ -6,4 +6,9 @@ if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
   );
 }
 
-export default createExpoConfig({ name: 'Umbral', applicationId: 'app.umbral.journal', root: '.' });
+export default createExpoConfig({
+  name: 'Umbral',
+  applicationId: 'app.umbral.journal',
+  root: '.',
+  extraPlugins: ['./config/withoutDevClient'],
+});

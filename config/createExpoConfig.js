@@ -1,28 +1,21 @@
 // Plain JavaScript, because Expo compiles app.config.ts but not the files that it imports.
 
+const blockedPermissions = require('./blockedAndroidPermissions');
 const privacyManifests = require('./privacyManifest');
 const { ios: permissionStrings } = require('../assets/permissionStrings/en.json');
 const { version } = require('../package.json');
 
 const LOCALES = ['en', 'mk', 'it', 'es', 'de'];
 
-// Expo's template and its modules add these, and the app uses none of them.
-const BLOCKED_ANDROID_PERMISSIONS = [
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  'android.permission.READ_MEDIA_IMAGES',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'com.google.android.c2dm.permission.RECEIVE',
-];
-
 /**
  * @param {object} options
  * @param {string} options.name The name under the icon.
  * @param {string} options.applicationId The iOS bundle identifier and the Android package name.
  * @param {string} options.root The repository root, relative to the Expo project.
+ * @param {string[]} [options.extraPlugins] Config plugins for this entry point only.
  * @returns {import('expo/config').ExpoConfig}
  */
-module.exports = function createExpoConfig({ name, applicationId, root }) {
+module.exports = function createExpoConfig({ name, applicationId, root, extraPlugins = [] }) {
   const images = `${root}/assets/images`;
   return {
     name,
@@ -44,7 +37,7 @@ module.exports = function createExpoConfig({ name, applicationId, root }) {
     android: {
       package: applicationId,
       versionCode: 1,
-      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      blockedPermissions,
       adaptiveIcon: {
         foregroundImage: `${images}/adaptive-icon.png`,
         monochromeImage: `${images}/monochrome-icon.png`,
@@ -70,6 +63,7 @@ module.exports = function createExpoConfig({ name, applicationId, root }) {
         },
       ],
       'react-native-quick-crypto',
+      ...extraPlugins,
     ],
   };
 };
