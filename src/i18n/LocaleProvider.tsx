@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { useCalendars, useLocales } from 'expo-localization';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Locale } from '@/types/api';
@@ -21,10 +21,15 @@ type LocaleProviderProps = PropsWithChildren<{ preference: Locale | null }>;
 
 export function LocaleProvider({ preference, children }: LocaleProviderProps): ReactNode {
   const deviceLocales = useLocales();
+  const [{ uses24hourClock }] = useCalendars();
   const locale = preference ?? selectLocale(deviceLocales.map(({ languageCode }) => languageCode));
   const localization = useMemo(
-    () => ({ locale, t: createTranslate(locale), formatDate: createFormatDate(locale) }),
-    [locale],
+    () => ({
+      locale,
+      t: createTranslate(locale),
+      formatDate: createFormatDate(locale, uses24hourClock),
+    }),
+    [locale, uses24hourClock],
   );
   return <LocaleContext value={localization}>{children}</LocaleContext>;
 }

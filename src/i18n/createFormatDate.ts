@@ -12,16 +12,29 @@ const DATE_LOCALES = { en, mk, it, es, de };
 const DATE_PATTERNS = {
   date: 'PP',
   fullDate: 'PPPP',
-  dateTime: 'PP, p',
-  time: 'p',
   monthYear: 'LLLL y',
   shortMonth: 'LLL',
   shortWeekday: 'EEE',
 };
 
-/** Formats in the phone's time zone. Convert a calendar date with `parseCalendarDate` first. */
-export type FormatDate = (date: Date, style: keyof typeof DATE_PATTERNS) => string;
+type DateStyle = keyof typeof DATE_PATTERNS | 'time' | 'dateTime';
 
-export function createFormatDate(locale: Locale): FormatDate {
-  return (date, style) => format(date, DATE_PATTERNS[style], { locale: DATE_LOCALES[locale] });
+/** Formats in the phone's time zone. Convert a calendar date with `parseCalendarDate` first. */
+export type FormatDate = (date: Date, style: DateStyle) => string;
+
+/** `uses24HourClock` is the phone's setting. If it is null, `locale` decides. */
+export function createFormatDate(
+  locale: Locale,
+  uses24HourClock: boolean | null = null,
+): FormatDate {
+  const time = getTimePattern(uses24HourClock);
+  const patterns = { ...DATE_PATTERNS, time, dateTime: `${DATE_PATTERNS.date}, ${time}` };
+  return (date, style) => format(date, patterns[style], { locale: DATE_LOCALES[locale] });
+}
+
+function getTimePattern(uses24HourClock: boolean | null): string {
+  if (uses24HourClock === null) {
+    return 'p';
+  }
+  return uses24HourClock ? 'HH:mm' : 'h:mm a';
 }

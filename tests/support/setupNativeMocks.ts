@@ -31,6 +31,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => mockGetLocales(),
   useLocales: () => mockGetLocales(),
   getCalendars: () => [{ timeZone: 'UTC' }],
+  useCalendars: jest.fn(() => [{ uses24hourClock: null }]),
 }));
 
 jest.mock('expo-haptics');
