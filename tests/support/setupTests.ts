@@ -1,7 +1,9 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import fc from 'fast-check';
 import { Agent } from 'node:http';
+import timers from 'node:timers';
 import { format } from 'node:util';
 
 import { resetDeviceState } from './deviceState';
@@ -10,6 +12,14 @@ configure({ asyncUtilTimeout: 15_000 });
 fc.configureGlobal({ seed: 1875 });
 // Node's global agent would keep one socket, and its listeners, alive across test files.
 axios.defaults.httpAgent = new Agent();
+// TanStack Query's garbage collection timers outlive a test, and Jest kills a worker that is still
+// running 500 ms after its last file.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  clearInterval: timers.clearInterval,
+});
 
 let consoleWarnings: string[] = [];
 
