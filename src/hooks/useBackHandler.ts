@@ -1,14 +1,21 @@
-import { useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Consumes Android's back button while mounted. The most recently mounted handler wins. */
+/** True inside a `Layer` that an overlay covers. */
+export const LayerCoveredContext = createContext(false);
+
+/** Consumes Android's back button. The most recently mounted handler that is not covered wins. */
 export function useBackHandler(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const isCovered = useContext(LayerCoveredContext);
+  const handleBack = useEffectEvent((): boolean => {
+    if (isCovered) {
+      return false;
+    }
+    onBack();
+    return true;
+  });
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
     return () => subscription.remove();
   }, []);
 }

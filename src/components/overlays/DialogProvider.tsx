@@ -47,8 +47,8 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
     <DialogContext value={dialogs}>
       <Layer isCovered={stack.length > 0}>{children}</Layer>
       {stack.map(({ id, element }, index) => (
-        <View key={id} aria-hidden={index < stack.length - 1} style={StyleSheet.absoluteFill}>
-          {element}
+        <View key={id} style={StyleSheet.absoluteFill}>
+          <Layer isCovered={index < stack.length - 1}>{element}</Layer>
         </View>
       ))}
     </DialogContext>

@@ -1,14 +1,17 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Content that screen readers must skip while an overlay covers it. */
+import { LayerCoveredContext } from '@/hooks/useBackHandler';
+
+/** Content that screen readers and Android's back button skip while an overlay covers it. */
 export function Layer({
   isCovered,
   children,
 }: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
+  const isParentCovered = useContext(LayerCoveredContext);
   return (
     <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
-      {children}
+      <LayerCoveredContext value={isCovered || isParentCovered}>{children}</LayerCoveredContext>
     </View>
   );
 }

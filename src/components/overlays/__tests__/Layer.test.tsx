@@ -1,0 +1,24 @@
+import { render } from '@testing-library/react-native';
+
+import { pressAndroidBack } from '@tests/support/deviceState';
+
+import { Dialog } from '../Dialog';
+import { Layer } from '../Layer';
+
+it('sends Android back past a covered dialog that mounted later', () => {
+  const onDismiss = jest.fn();
+  render(
+    <>
+      <Dialog title="Uncovered" onDismiss={() => onDismiss('uncovered')} />
+      <Layer isCovered>
+        <Layer isCovered={false}>
+          <Dialog title="Covered" onDismiss={() => onDismiss('covered')} />
+        </Layer>
+      </Layer>
+    </>,
+  );
+
+  pressAndroidBack();
+
+  expect(onDismiss.mock.calls).toEqual([['uncovered']]);
+});
