@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { DatabaseContext } from '@/contexts/DatabaseContext';
 import { getDraft, NEW_OWNER_ID } from '@/storage/draftRepository';
 import { setAppState } from '@tests/support/deviceState';
+import { failTableWrites } from '@tests/support/failTableWrites';
 import { openTestDatabase } from '@tests/support/openTestDatabase';
 
 import { useDraftAutosave } from '../useDraftAutosave';
@@ -21,10 +22,14 @@ async function renderAutosave() {
   const wrapper = ({ children }: PropsWithChildren) => (
     <DatabaseContext value={activeDatabase}>{children}</DatabaseContext>
   );
-  const { result } = renderHook(() => useDraftAutosave(DRAFT_KEY), { wrapper });
-  const readDraft = () =>
-    database.runTransaction((transaction) => getDraft(transaction, DRAFT_KEY));
-  return { ...result.current, readDraft };
+  const { result, unmount } = renderHook(() => useDraftAutosave(DRAFT_KEY), { wrapper });
+  const runTransaction = database.runTransaction.bind(database);
+  return {
+    ...result.current,
+    unmount,
+    readDraft: () => runTransaction((transaction) => getDraft(transaction, DRAFT_KEY)),
+    failDraftWrites: () => failTableWrites({ runTransaction }, 'INSERT', 'drafts'),
+  };
 }
 
 it('stores nothing before 500 ms have passed', async () => {
@@ -58,3 +63,55 @@ it.each(['inactive', 'background'] as const)(
     expect(await readDraft()).toMatchObject({ body: 'A heron' });
   },
 );
+
+it('stores at once on unmount', async () => {
+  const { scheduleSave, unmount, readDraft } = await renderAutosave();
+  scheduleSave('A heron');
+
+  unmount();
+
+  expect(await readDraft()).toMatchObject({ body: 'A heron' });
+});
+
+it('deletes the draft when the text is emptied', async () => {
+  const { scheduleSave, readDraft } = await renderAutosave();
+  scheduleSave('A heron');
+  jest.advanceTimersByTime(500);
+
+  scheduleSave('');
+  jest.advanceTimersByTime(500);
+
+  expect(await readDraft()).toBeNull();
+});
+
+it('stores nothing after cancelSave', async () => {
+  const { scheduleSave, cancelSave, readDraft } = await renderAutosave();
+  scheduleSave('A heron');
+
+  cancelSave();
+  jest.advanceTimersByTime(500);
+
+  expect(await readDraft()).toBeNull();
+});
+
+it('shows a failed write', async () => {
+  const { scheduleSave, failDraftWrites } = await renderAutosave();
+  await failDraftWrites();
+
+  scheduleSave('A heron');
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(mockToasts.showError).toHaveBeenCalledTimes(1);
+});
+
+it('repeats a failed write on unmount', async () => {
+  const { scheduleSave, failDraftWrites, unmount, readDraft } = await renderAutosave();
+  const allowWrites = await failDraftWrites();
+  scheduleSave('A heron');
+  jest.advanceTimersByTime(500);
+  await allowWrites();
+
+  unmount();
+
+  expect(await readDraft()).toMatchObject({ body: 'A heron' });
+});
