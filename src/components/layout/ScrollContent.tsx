@@ -30,7 +30,7 @@ export function ScrollContent({ footer, ref, children }: ScrollContentProps): Re
     <>
       <KeyboardAwareScrollView
         ref={ref}
-        bottomOffset={footerHeight + CARET_MARGIN}
+        bottomOffset={(footer ? footerHeight : 0) + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.content]}
       >
