@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -16,6 +16,12 @@ import { fontFamilies, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme'
 import type { TabName } from './routes';
 
 const NARROW_SCREEN_WIDTH = 360;
+
+// iOS has no trait for "tab" or "tablist". VoiceOver reads the subviews of a "tabbar" as tabs.
+const BAR_ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 export interface Tab {
   name: TabName;
@@ -41,7 +47,7 @@ export function FloatingTabBar({ tabs, selectedName, onSelect }: FloatingTabBarP
     boxShadow: `0 6px 20px ${colors.shadow}`,
   };
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View {...BAR_ROLE_PROPS} collapsable={false} style={[styles.bar, barStyle]}>
       {tabs.map(({ name, icon }) => {
         const label = t(`common.tabs.${name}`);
         const isSelected = name === selectedName;

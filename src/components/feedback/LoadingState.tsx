@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
@@ -7,15 +7,14 @@ import { spacing, useTheme } from '@/theme';
 export function LoadingState(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // ActivityIndicator ignores aria-label on iOS and Android.
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.accent}
-      style={styles.indicator}
-    />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexGrow: 1, padding: spacing.xl },
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
 });
