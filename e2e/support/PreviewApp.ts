@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, type TestInfo } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import type { Translate } from '@/i18n/createTranslate';
 import type { TranslationKey } from '@/i18n/translations';
@@ -24,7 +24,6 @@ export class PreviewApp {
     private readonly page: Page,
     private readonly t: Translate,
     private readonly preferences: Partial<Preferences>,
-    private readonly testInfo: TestInfo,
   ) {}
 
   /** Opens a fresh install. `storage` is written to localStorage once, not again on reload. */
@@ -66,7 +65,7 @@ export class PreviewApp {
 
   /** Saves build/screenshots/<name>.<variant>.png and checks the screen with axe. */
   async captureScreen(name: string) {
-    const variant = this.testInfo.project.name.replace('screenshots-', '');
+    const variant = test.info().project.name.replace('screenshots-', '');
     await this.page.screenshot({ path: `build/screenshots/${name}.${variant}.png` });
 
     const { violations } = await new AxeBuilder({ page: this.page })

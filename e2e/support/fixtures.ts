@@ -14,11 +14,11 @@ export const test = base.extend<PreviewOptions & { t: Translate; app: PreviewApp
 
   t: ({ appLocale }, provideFixture) => provideFixture(createTranslate(appLocale)),
 
-  app: async ({ page, t, appLocale, locale }, provideFixture, testInfo) => {
+  app: async ({ page, t, appLocale, locale }, provideFixture) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     const preferences = { locale: appLocale, crisisRegion: locale?.split('-')[1] };
-    await provideFixture(new PreviewApp(page, t, preferences, testInfo));
+    await provideFixture(new PreviewApp(page, t, preferences));
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -6,8 +6,8 @@ import serveHandler from 'serve-handler';
 import { startDevServer } from '@tests/support/startDevServer';
 
 /** Starts the API, and serves the output of `npm run build:preview`. */
-export default async function startServers() {
-  const apiServer = await startDevServer();
+export async function startServers(apiEntryModule?: string) {
+  const apiServer = await startDevServer(apiEntryModule);
   const previewServer = createServer((request, response) =>
     serveHandler(request, response, { public: 'build/preview' }),
   );
@@ -20,4 +20,8 @@ export default async function startServers() {
     previewServer.close();
     await apiServer.stopServer();
   };
+}
+
+export default function setUpTests() {
+  return startServers();
 }

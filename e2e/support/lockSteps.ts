@@ -6,7 +6,7 @@ import type { Translate } from '@/i18n/createTranslate';
 
 import type { PreviewApp } from './PreviewApp';
 
-const PASSPHRASE = 'lantern over still water';
+export const PASSPHRASE = 'lantern over still water';
 export const PASSWORD = 'a lantern in the cellar';
 
 interface Fixtures {

@@ -8,14 +8,14 @@ export interface DevServer {
 }
 
 /** Starts the real API with its stand-ins, on a free port and a database of its own. */
-export async function startDevServer(): Promise<DevServer> {
+export async function startDevServer(entryModule = 'dev'): Promise<DevServer> {
   const command = [
     '-C',
     'server',
     'run',
     'python',
     '-m',
-    'dev',
+    entryModule,
     '--port=0',
     '--temporary-database',
   ];

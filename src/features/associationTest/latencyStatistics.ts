@@ -46,7 +46,7 @@ function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function computeMedian(values: number[]): number {
+export function computeMedian(values: number[]): number {
   const sortedValues = [...values].sort((first, second) => first - second);
   const middleIndex = (values.length - 1) / 2;
   const middleValues = sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1);
