@@ -73,3 +73,22 @@ test('opens a long dream at the matching line', async ({ app, page }) => {
     }, narrative.indexOf('lantern'));
   await expect.poll(isMatchInViewport).toBe(true);
 });
+
+test('keeps the scroll position after a result is edited', async ({ app, page, t }) => {
+  const dreams = Array.from({ length: 28 }, (_, index) => {
+    const day = String(index + 1).padStart(2, '0');
+    return buildDream({ dreamDate: `2026-02-${day}`, narrative: `Lantern ${day}` });
+  });
+  await app.openSignedInApp({ journal: { dreams } });
+  await app.pressButton('common.search');
+  await page.getByRole('searchbox').fill('lantern');
+  await page.getByRole('button', { name: 'Lantern 10' }).click();
+
+  await app.pressButton('common.edit');
+  await page.getByLabel(t('dreams.editor.narrative')).fill('An edited lantern');
+  await app.pressButton('dreams.editor.save');
+  await page.getByLabel(t('dreams.editor.narrative')).waitFor({ state: 'detached' });
+  await app.pressButton('common.back');
+
+  await expect(page.getByRole('button', { name: 'An edited lantern' })).toBeInViewport();
+});

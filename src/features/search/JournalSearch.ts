@@ -1,7 +1,7 @@
 import type { JournalDatabase } from '@/storage/JournalDatabase';
 
 import { JournalScanner } from './JournalScanner';
-import { matchDocument, parseQuery, type SearchResult } from './matchDocument';
+import { getResultKey, matchDocument, parseQuery, type SearchResult } from './matchDocument';
 import type { SearchDocument, SearchKind } from './searchDocuments';
 import { SEARCH_SOURCES } from './searchSources';
 
@@ -22,13 +22,16 @@ export class JournalSearch {
   private readonly scanner: JournalScanner;
   private readonly listeners = new Set<() => void>();
   private state: SearchState = { status: 'scanning', results: [], progressPercent: 0 };
+  private readonly matches: SearchResult[] = [];
+  /** Results of an earlier search whose dates this scan has not reached yet. */
+  private staleResults: SearchResult[] = [];
   private requestedResultCount = RESULT_PAGE_SIZE;
   private isPaused = true;
   private isScanRunning = false;
 
   constructor(
-    database: JournalDatabase,
-    query: string,
+    private readonly database: JournalDatabase,
+    private readonly query: string,
     private readonly filter: SearchFilter,
   ) {
     this.terms = parseQuery(query);
@@ -60,8 +63,21 @@ export class JournalSearch {
     return this.runScan();
   }
 
+  /**
+   * Returns a search of the changed journal. It starts with the current results and replaces them
+   * as it scans, so that a list of them keeps its scroll position.
+   */
+  createRefreshedSearch(): JournalSearch {
+    const search = new JournalSearch(this.database, this.query, this.filter);
+    search.requestedResultCount = this.requestedResultCount;
+    search.staleResults = this.state.results;
+    search.updateState({ results: this.state.results });
+    return search;
+  }
+
   private get shouldScan(): boolean {
-    const needsResults = this.state.results.length < this.requestedResultCount;
+    const needsResults =
+      this.matches.length < this.requestedResultCount || this.staleResults.length > 0;
     return needsResults && !this.isPaused && !this.scanner.isComplete;
   }
 
@@ -85,13 +101,28 @@ export class JournalSearch {
 
   private addMatches(documents: SearchDocument[]): void {
     const { progressPercent } = this.scanner;
-    const matches = documents
+    const newMatches = documents
       .filter(({ kind }) => this.filter === 'all' || kind === this.filter)
       .flatMap((document) => matchDocument(document, this.terms) ?? []);
-    if (matches.length > 0) {
-      this.updateState({ results: [...this.state.results, ...matches], progressPercent });
+    this.matches.push(...newMatches);
+    this.removeStaleResults(documents.at(-1)?.date, newMatches);
+    const results = [...this.matches, ...this.staleResults];
+    if (newMatches.length > 0 || results.length !== this.state.results.length) {
+      this.updateState({ results, progressPercent });
     } else if (progressPercent !== this.state.progressPercent) {
       this.updateState({ progressPercent });
+    }
+  }
+
+  private removeStaleResults(reachedDate: Date | undefined, newMatches: SearchResult[]): void {
+    if (this.scanner.isComplete) {
+      this.staleResults = [];
+    } else if (reachedDate) {
+      // An edit can move a document to a later date than that of its stale result.
+      const newKeys = new Set(newMatches.map(getResultKey));
+      this.staleResults = this.staleResults.filter(
+        (result) => result.document.date < reachedDate && !newKeys.has(getResultKey(result)),
+      );
     }
   }
 

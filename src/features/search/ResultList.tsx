@@ -13,20 +13,28 @@ import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
 import type { SearchFilter } from './JournalSearch';
+import { getResultKey } from './matchDocument';
 import { ResultCard } from './ResultCard';
 import { useJournalSearch } from './useJournalSearch';
 
 interface ResultListProps {
   query: string;
   filter: SearchFilter;
+  changeCount: number;
   onClearFilter: () => void;
 }
 
 /** The results of one search, which ends on unmount. Give each query and filter its own `key`. */
-export function ResultList({ query, filter, onClearFilter }: ResultListProps): ReactNode {
+export function ResultList({
+  query,
+  filter,
+  changeCount,
+  onClearFilter,
+}: ResultListProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
-  const [search, { status, results, progressPercent }] = useJournalSearch(query, filter);
+  const [search, state] = useJournalSearch(query, filter, changeCount);
+  const { status, results, progressPercent } = state;
   const isScanning = status === 'scanning';
   const summary = t(status === 'complete' ? 'search.resultCount' : 'search.partialResultCount', {
     count: results.length,
@@ -51,7 +59,7 @@ export function ResultList({ query, filter, onClearFilter }: ResultListProps): R
       </View>
       <FlatList
         data={results}
-        keyExtractor={({ document }) => `${document.kind}:${document.id}`}
+        keyExtractor={getResultKey}
         renderItem={({ item }) => <ResultCard result={item} terms={search.terms} />}
         onEndReached={status === 'failed' ? null : () => search.loadNextPage()}
         keyboardDismissMode="on-drag"

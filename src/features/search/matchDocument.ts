@@ -8,6 +8,11 @@ export interface SearchResult {
   field: SearchField | undefined;
 }
 
+/** A dream and its interpretation share an ID, so the key includes the kind. */
+export function getResultKey({ document }: SearchResult): string {
+  return `${document.kind}:${document.id}`;
+}
+
 /** Returns the distinct normalized terms of `query`. Only whitespace separates terms. */
 export function parseQuery(query: string): string[] {
   return [...new Set(normalizeText(query).split(' '))].filter(Boolean);

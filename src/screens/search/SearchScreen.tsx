@@ -43,9 +43,10 @@ export function SearchScreen({ navigation }: RouteProps<'Search'>): ReactNode {
           <QueryBoundary query={changeCountQuery}>
             {(changeCount) => (
               <ResultList
-                key={`${changeCount}:${filter}:${query}`}
+                key={`${filter}:${query}`}
                 query={query}
                 filter={filter}
+                changeCount={changeCount}
                 onClearFilter={() => setFilter('all')}
               />
             )}
