@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import {
   ExpoSpeechRecognitionModule as recognition,
@@ -12,12 +13,27 @@ import { loadOnDeviceSpeechModule } from '../../modules/on-device-speech';
 
 // After `stop`, Android keeps recording until the service sends a last result, which may not come.
 const STOP_TIMEOUT_MS = 2000;
+// Earlier versions can restart the transcript after a pause without a final result, which would
+// replace everything dictated before the pause.
+const MIN_IOS_VERSION = 18;
+const KEEP_AWAKE_TAG = 'dictation';
+
+type Subscription = ReturnType<typeof recognition.addListener>;
+
+// The library has one recognizer, whose events do not name their session.
+let subscriptions: Subscription[] = [];
+
+function replaceSubscriptions(nextSubscriptions: Subscription[]): void {
+  subscriptions.forEach((subscription) => subscription.remove());
+  subscriptions = nextSubscriptions;
+}
 
 async function listLanguageTags(locale: Locale): Promise<string[]> {
   // On iOS the library reports every locale as installed, checks on-device support only for the
   // system's locale, and uses the network without notice for a locale that lacks it.
   if (Platform.OS === 'ios') {
-    return loadOnDeviceSpeechModule().listLanguageTags(locale);
+    const isSupported = parseInt(Platform.Version, 10) >= MIN_IOS_VERSION;
+    return isSupported ? loadOnDeviceSpeechModule().listLanguageTags(locale) : [];
   }
   // The list is empty before Android 13, where `requiresOnDeviceRecognition` is only a preference.
   const { installedLocales } = await recognition.getSupportedLocales({});
@@ -39,6 +55,33 @@ function getFailure(errorCode: ExpoSpeechRecognitionErrorCode): SpeechFailure | 
   }
 }
 
+// Speaking does not reset the screen timeout, which would end the recording.
+function setKeepAwake(isEnabled: boolean): void {
+  const updateKeepAwake = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
+  // It rejects only after Android has destroyed the activity, and the window flag with it.
+  updateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+}
+
+// The library leaves the iOS audio session active, which keeps other apps' audio paused.
+function deactivateAudioSession(): void {
+  if (Platform.OS === 'ios') {
+    try {
+      recognition.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+    } catch {
+      // iOS also deactivates the session when it suspends the app.
+    }
+  }
+}
+
+function abortRecognition(): void {
+  replaceSubscriptions([
+    // iOS starts asynchronously, and an abort does not cancel a start that is still pending.
+    recognition.addListener('start', () => recognition.abort()),
+    recognition.addListener('end', deactivateAudioSession),
+  ]);
+  recognition.abort();
+}
+
 export const deviceSpeechRecognizer: SpeechRecognizer = {
   async findLanguageTag(locale) {
     const tags = await listLanguageTags(locale);
@@ -55,7 +98,8 @@ export const deviceSpeechRecognizer: SpeechRecognizer = {
 
   startSession(languageTag, { onResult, onEnd }) {
     let stopTimer: ReturnType<typeof setTimeout> | undefined;
-    let subscriptions = [
+    let isActive = true;
+    replaceSubscriptions([
       recognition.addListener('result', ({ results: [result], isFinal }) => {
         if (result?.transcript.trim()) {
           onResult({ transcript: result.transcript, isFinal });
@@ -65,14 +109,14 @@ export const deviceSpeechRecognizer: SpeechRecognizer = {
         endSession(stopTimer === undefined ? getFailure(error) : null),
       ),
       recognition.addListener('end', () => endSession(null)),
-    ];
+    ]);
 
     function abortSession(): void {
-      if (subscriptions.length > 0) {
+      if (isActive) {
+        isActive = false;
         clearTimeout(stopTimer);
-        subscriptions.forEach((subscription) => subscription.remove());
-        subscriptions = [];
-        recognition.abort();
+        abortRecognition();
+        setKeepAwake(false);
       }
     }
 
@@ -81,6 +125,7 @@ export const deviceSpeechRecognizer: SpeechRecognizer = {
       onEnd(failure);
     }
 
+    setKeepAwake(true);
     recognition.start({
       lang: languageTag,
       requiresOnDeviceRecognition: true,

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
@@ -12,6 +13,11 @@ jest.mock('../../../modules/on-device-speech', () => ({
   loadOnDeviceSpeechModule: () => ({ listLanguageTags: mockListLanguageTags }),
 }));
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     addListener: jest.fn(),
@@ -19,6 +25,7 @@ jest.mock('expo-speech-recognition', () => ({
     start: jest.fn(),
     stop: jest.fn(),
     abort: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
   },
 }));
 
@@ -33,6 +40,10 @@ function setOnDeviceTags(tags: string[]) {
   );
 }
 
+function setSystemVersion(version: string) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+}
+
 function startSession() {
   const listener = { onResult: jest.fn(), onEnd: jest.fn() };
   return { ...listener, session: deviceSpeechRecognizer.startSession('en-GB', listener) };
@@ -40,6 +51,7 @@ function startSession() {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  setSystemVersion('18.0');
   recognition.addListener.mockImplementation((name, listener) =>
     DeviceEventEmitter.addListener(name, listener),
   );
@@ -57,6 +69,15 @@ it.each([
   setOnDeviceTags(tags);
 
   expect(await deviceSpeechRecognizer.findLanguageTag('en')).toBe(expected);
+});
+
+it('offers no language before iOS 18, where a pause can erase the transcript', async () => {
+  setSystemVersion('17.6.1');
+  setOnDeviceTags(['en-GB']);
+
+  expect(await deviceSpeechRecognizer.findLanguageTag('en')).toBe(
+    Platform.select({ ios: null, android: 'en-GB' }),
+  );
 });
 
 it('requires on-device recognition', () => {
@@ -99,6 +120,48 @@ it('delivers nothing after an abort', () => {
   DeviceEventEmitter.emit('result', { isFinal: true, results: [{ transcript: 'Late' }] });
 
   expect(onResult).not.toHaveBeenCalled();
+});
+
+it('aborts again if the recording starts after the abort', () => {
+  startSession().session.abort();
+
+  DeviceEventEmitter.emit('start');
+
+  expect(recognition.abort).toHaveBeenCalledTimes(2);
+});
+
+it('lets the next session start after an abort', () => {
+  startSession().session.abort();
+  startSession();
+
+  DeviceEventEmitter.emit('start');
+
+  expect(recognition.abort).toHaveBeenCalledTimes(1);
+});
+
+it('deactivates the iOS audio session once the recording has ended', () => {
+  startSession().session.abort();
+
+  DeviceEventEmitter.emit('end');
+
+  expect(recognition.setAudioSessionActiveIOS.mock.calls).toEqual(
+    Platform.select({ ios: [[false, { notifyOthersOnDeactivation: true }]], android: [] }),
+  );
+});
+
+it('keeps the screen on while it records', () => {
+  startSession();
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('dictation');
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+});
+
+it('lets the screen turn off after the recording', () => {
+  startSession();
+
+  DeviceEventEmitter.emit('end');
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('dictation');
 });
 
 it.each([
