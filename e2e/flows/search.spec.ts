@@ -92,3 +92,14 @@ test('keeps the scroll position after a result is edited', async ({ app, page, t
 
   await expect(page.getByRole('button', { name: 'An edited lantern' })).toBeInViewport();
 });
+
+test('scrolls the first chip into view when the filter is cleared', async ({ app, page, t }) => {
+  await app.openSignedInApp();
+  await app.pressButton('common.search');
+  await page.getByRole('searchbox').fill('lantern');
+  await page.getByRole('radio', { name: t('search.filters.memoryItem') }).click();
+
+  await app.pressButton('search.searchEverything');
+
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport();
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChipGroup } from '@/components';
@@ -15,10 +15,20 @@ interface FilterChipsProps {
   onChange: (filter: SearchFilter) => void;
 }
 
-export function FilterChips(props: FilterChipsProps): ReactNode {
+export function FilterChips({ value, onChange }: FilterChipsProps): ReactNode {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The empty state's button can select the first chip while it is scrolled out of view.
+  useEffect(() => {
+    if (value === 'all') {
+      scrollViewRef.current?.scrollTo({ x: 0 });
+    }
+  }, [value]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -27,8 +37,9 @@ export function FilterChips(props: FilterChipsProps): ReactNode {
     >
       <ChipGroup
         accessibilityLabel={t('search.filtersLabel')}
-        options={FILTERS.map((value) => ({ value, label: t(`search.filters.${value}`) }))}
-        {...props}
+        options={FILTERS.map((filter) => ({ value: filter, label: t(`search.filters.${filter}`) }))}
+        value={value}
+        onChange={onChange}
       />
     </ScrollView>
   );
