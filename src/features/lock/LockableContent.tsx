@@ -1,13 +1,14 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { Layer } from '@/components';
 import { AnnouncementsMutedContext } from '@/hooks/useAnnouncement';
 
 import { LockContext } from './LockContext';
 
 const MIN_ANDROID_BLUR_API_LEVEL = 31;
 
-/** While `isLocked`, `children` are blurred and take no touch, focus or screen reader. */
+/** While `isLocked`, `children` are blurred and take no touch, key or screen reader. */
 export function LockableContent({
   isLocked,
   children,
@@ -23,13 +24,14 @@ export function LockableContent({
   return (
     <View
       testID="lockable-content"
-      aria-hidden={isLocked}
       collapsable={false}
       onFocus={() => setWasFocusedWhileLocked(isLocked)}
       style={[styles.content, isLocked && lockedStyle]}
     >
       <LockContext value={isLocked}>
-        <AnnouncementsMutedContext value={isLocked}>{children}</AnnouncementsMutedContext>
+        <AnnouncementsMutedContext value={isLocked}>
+          <Layer isCovered={isLocked}>{children}</Layer>
+        </AnnouncementsMutedContext>
       </LockContext>
     </View>
   );

@@ -6,9 +6,10 @@ import { renderSignedInApp, type SignedInOptions } from '@tests/renderApp';
 import { findSharedFiles } from '@tests/support/backupSteps';
 import { advanceClock, freezeClock } from '@tests/support/clock';
 import { createTestDependencies } from '@tests/support/createTestDependencies';
-import { setAppState } from '@tests/support/deviceState';
+import { pressAndroidBack, setAppState } from '@tests/support/deviceState';
 import { openTab, pressButton } from '@tests/support/interactions';
 import {
+  backgroundApp,
   findBiometricFailure,
   renderLockedApp,
   renderUnlockedApp,
@@ -93,6 +94,22 @@ it('opens the share sheet only after unlocking if the app locked during the expo
   expect(app.dependencies.fileSharing.sharedFiles).toEqual([]);
   await unlockWithBiometrics(app);
   expect(await findSharedFiles(app.dependencies)).toHaveProperty(['journal.json']);
+});
+
+it('keeps a warning that opened below Unlock through Android back', async () => {
+  const journal = { dreams: [buildDream({ title: UNREADABLE_VALUE })] };
+  const app = await renderUnlockedApp({ hasLock: true, journal });
+  jest.spyOn(app.dependencies.fileSharing, 'shareZipFile').mockImplementation(async () => {
+    backgroundApp();
+    await findBiometricFailure();
+  });
+  await openTab('Settings');
+  await pressButton(EXPORT_LABEL);
+  const warning = await screen.findByText(/1 damaged entry/, { includeHiddenElements: true });
+
+  pressAndroidBack();
+
+  expect(warning).toBeOnTheScreen();
 });
 
 it('deletes a leftover export at launch, before the journal is unlocked', async () => {
