@@ -42,6 +42,7 @@ export function createPreviewDependencies(): PreviewDependencies {
       confirm(message) ? 'success' : 'failure',
     ),
     screenCapture: new FakeScreenCapture(),
+    backHandler: { addEventListener: () => ({ remove: () => undefined }) },
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Storage } from 'expo-sqlite/kv-store';
+import { BackHandler } from 'react-native';
 
 import type { AppDependencies } from '@/types/dependencies';
 
@@ -30,6 +31,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     billing: createStoreBilling(loadStoreBillingModule()),
     biometrics: deviceBiometrics,
     screenCapture: deviceScreenCapture,
+    backHandler: BackHandler,
     DateTimePicker: DeviceDateTimePicker,
   };
 }

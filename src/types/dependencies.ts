@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BackHandler } from 'react-native';
 
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
@@ -26,5 +27,6 @@ export interface AppDependencies {
   billing: Billing;
   biometrics: Biometrics;
   screenCapture: ScreenCapture;
+  backHandler: Pick<typeof BackHandler, 'addEventListener'>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
+import { BackHandler } from 'react-native';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 import type { AppDependencies } from '@/types/dependencies';
@@ -44,6 +45,7 @@ export function createTestDependencies() {
     billing: new FakeBilling(getTestApiUrl(), secureStore),
     biometrics: new FakeBiometrics(secureStore),
     screenCapture: new FakeScreenCapture(),
+    backHandler: BackHandler,
     DateTimePicker: FakeDateTimePicker,
   } satisfies AppDependencies;
   return { ...dependencies, databaseDirectory };

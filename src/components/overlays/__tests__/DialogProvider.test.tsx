@@ -2,7 +2,9 @@ import { renderHook, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { Keyboard, Text } from 'react-native';
 
+import { DependenciesContext } from '@/contexts/DependenciesContext';
 import { LocaleProvider } from '@/i18n';
+import { createTestDependencies } from '@tests/support/createTestDependencies';
 import { pressAndroidBack } from '@tests/support/deviceState';
 import { pressButton } from '@tests/support/interactions';
 
@@ -13,12 +15,14 @@ const CONFIRMATION = { title: 'Delete it?', message: 'It is final.', confirmLabe
 
 function Providers({ children }: PropsWithChildren) {
   return (
-    <LocaleProvider preference="en">
-      <DialogProvider>
-        <Text>Screen content</Text>
-        {children}
-      </DialogProvider>
-    </LocaleProvider>
+    <DependenciesContext value={createTestDependencies()}>
+      <LocaleProvider preference="en">
+        <DialogProvider>
+          <Text>Screen content</Text>
+          {children}
+        </DialogProvider>
+      </LocaleProvider>
+    </DependenciesContext>
   );
 }
 
