@@ -49,6 +49,7 @@ module.exports = function createExpoConfig({ name, applicationId, root, extraPlu
       `${root}/config/withoutPushEntitlement`,
       `${root}/config/withJournalBackup`,
       `${root}/config/withoutDebugLogs`,
+      `${root}/config/withIosSourceMap`,
       ['expo-localization', { supportedLocales: LOCALES }],
       ['expo-notifications', { icon: `${images}/notification-icon.png`, color: '#55249A' }],
       ['expo-secure-store', { configureAndroidBackup: false }],
