@@ -23,7 +23,8 @@ export function DeviceDateTimePicker({ onChange, ...props }: DateTimePickerProps
     <NativeDateTimePicker
       {...props}
       display={IOS_DISPLAYS[props.mode]}
-      locale={locale}
+      // Without a locale, the time picker follows the phone's 12-hour or 24-hour setting.
+      locale={props.mode === 'date' ? locale : undefined}
       themeVariant={colorScheme}
       accentColor={colors.accent}
       onValueChange={handleValueChange}
