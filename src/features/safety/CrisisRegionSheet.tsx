@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, PressableScale, RowContent, RowGroup, Sheet } from '@/components';
+import { RowGroup, Sheet, ToggleRow } from '@/components';
 import {
   KNOWN_REGION_CODES,
   UNKNOWN_REGION_CODE,
@@ -28,18 +28,13 @@ export function CrisisRegionSheet({ selectedCode, onClose }: CrisisRegionSheetPr
       <View role="radiogroup" aria-label={title}>
         <RowGroup>
           {codes.map((code) => (
-            <PressableScale
+            <ToggleRow
               key={code}
               role="radio"
-              aria-label={t(`safety.regions.${code}`)}
-              aria-checked={code === selectedCode}
-              onPress={() => onClose(code)}
-            >
-              <RowContent
-                label={t(`safety.regions.${code}`)}
-                trailing={code === selectedCode && <Icon name="check" color="accent" />}
-              />
-            </PressableScale>
+              label={t(`safety.regions.${code}`)}
+              isChecked={code === selectedCode}
+              onChange={() => onClose(code)}
+            />
           ))}
         </RowGroup>
       </View>

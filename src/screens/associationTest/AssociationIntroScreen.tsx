@@ -59,5 +59,5 @@ export function AssociationIntroScreen({ navigation }: RouteProps<'AssociationIn
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.sm },
+  header: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
 });

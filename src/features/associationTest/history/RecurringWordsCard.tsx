@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, ErrorState, ThemedText } from '@/components';
+import { Chip, ErrorState, ThemedText } from '@/components';
 import { InlineLink } from '@/components/controls/InlineLink';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { useTranslation } from '@/i18n';
 import { useRecurringWordsQuery } from '@/queries/associationSessions';
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 const COLLAPSED_WORD_COUNT = 6;
 
 export function RecurringWordsCard(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { data: words = [], isError, refetch } = useRecurringWordsQuery();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -22,10 +22,7 @@ export function RecurringWordsCard(): ReactNode {
     return isError && <ErrorState onRetry={refetch} />;
   }
   return (
-    <Card style={{ borderColor: colors.accent }}>
-      <ThemedText role="heading" variant="heading">
-        {t('associationTest.recurring.title')}
-      </ThemedText>
+    <SectionCard title={t('associationTest.recurring.title')}>
       <ThemedText variant="bodySmall" color="textSecondary">
         {t('associationTest.recurring.description')}
       </ThemedText>
@@ -49,7 +46,7 @@ export function RecurringWordsCard(): ReactNode {
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </Card>
+    </SectionCard>
   );
 }
 

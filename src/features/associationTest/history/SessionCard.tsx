@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, IconButton, PressableScale, ThemedText } from '@/components';
+import { BadgeList } from '@/components/Badge';
 import { WORDS_PER_LIST } from '@/data/wordLists';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
@@ -11,6 +12,8 @@ import { spacing } from '@/theme';
 
 import { formatSessionTitle } from '../resultTexts';
 import { useSessionDeletion } from '../useSessionDeletion';
+
+const MAX_WORD_COUNT = 6;
 
 export const SessionCard = memo(function SessionCard({
   session,
@@ -40,11 +43,7 @@ export const SessionCard = memo(function SessionCard({
           {formatSessionTitle(session, flaggedItems.length, t)}
         </ThemedText>
         {!completed && <AnswerCount sessionId={sessionId} />}
-        {flaggedWords.length > 0 && (
-          <ThemedText variant="bodySmall" color="accent" numberOfLines={2}>
-            {flaggedWords.join(' · ')}
-          </ThemedText>
-        )}
+        <BadgeList labels={flaggedWords.slice(0, MAX_WORD_COUNT)} />
       </PressableScale>
       <IconButton
         variant="text"

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, ThemedText } from '@/components';
+import { Badge } from '@/components/Badge';
 import { useTranslation } from '@/i18n';
-import { radii, spacing, useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 import type { AssociationItem } from '@/types/entities';
 
 import type { FlagCategory } from '../getFlagCategory';
@@ -30,11 +31,7 @@ export function FlaggedWordCard({
   return (
     <Card style={isHighlighted && { borderColor: colors.accent }}>
       <View style={styles.header}>
-        <View style={[styles.category, { backgroundColor: colors.accentTint }]}>
-          <ThemedText variant="caption" color="accent">
-            {t(`associationTest.flags.${category}.name`)}
-          </ThemedText>
-        </View>
+        <Badge label={t(`associationTest.flags.${category}.name`)} />
         <ThemedText variant="caption" color="textSecondary">
           {formatLatency(item.latencyMs, localization)}
         </ThemedText>
@@ -63,12 +60,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-  },
-  category: {
-    flexShrink: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.card,
   },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
   response: { flexShrink: 1 },

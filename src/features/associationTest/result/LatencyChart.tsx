@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { Card, ThemedText } from '@/components';
+import { ThemedText } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { WORDS_PER_LIST } from '@/data/wordLists';
 import { useTranslation } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
@@ -36,13 +37,10 @@ export function LatencyChart({ items, thresholdMs }: LatencyChartProps): ReactNo
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <ThemedText variant="label">{t('associationTest.chart.title')}</ThemedText>
-        <ThemedText variant="caption" color="textSecondary">
-          {t('associationTest.chart.longest', { longest })}
-        </ThemedText>
-      </View>
+    <SectionCard title={t('associationTest.chart.title')}>
+      <ThemedText variant="bodySmall" color="textSecondary" style={styles.subtitle}>
+        {t('associationTest.chart.longest', { longest })}
+      </ThemedText>
       <View accessible role="img" aria-label={t('associationTest.chart.description')}>
         <Svg width="100%" height={CHART_HEIGHT}>
           {items.map(({ id, index, latencyMs, flagged }) => (
@@ -72,7 +70,7 @@ export function LatencyChart({ items, thresholdMs }: LatencyChartProps): ReactNo
           </ThemedText>
         </View>
       )}
-    </Card>
+    </SectionCard>
   );
 }
 
@@ -82,14 +80,7 @@ function ThresholdLine({ y }: { y: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  subtitle: { marginTop: -spacing.md },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   legendText: { flex: 1 },
 });

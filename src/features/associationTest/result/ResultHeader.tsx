@@ -18,7 +18,7 @@ export function ResultHeader({ session }: { session: SessionDetails }): ReactNod
   return (
     <View style={styles.header}>
       <ThemedText variant="label" color="accent">
-        {formatDate(new Date(session.startedAt), 'dateTime')}
+        {formatDate(new Date(session.startedAt), 'fullDate')}
       </ThemedText>
       <ThemedText role="heading" variant="title">
         {formatSessionTitle(session, flagCount, t)}

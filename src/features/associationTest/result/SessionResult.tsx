@@ -6,7 +6,7 @@ import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useScrollToTarget } from '@/hooks/useScrollToTarget';
 import { useTranslation } from '@/i18n';
 import { useNoteDraftsQuery, type SessionDetails } from '@/queries/associationSessions';
-import { spacing } from '@/theme';
+import { radii, spacing, useTheme } from '@/theme';
 
 import { AnswerRow } from './AnswerRow';
 import { FlaggedWordCard } from './FlaggedWordCard';
@@ -24,6 +24,7 @@ interface SessionResultProps {
 
 export function SessionResult({ session, targetItemId }: SessionResultProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [scrollRef, layoutHandlers] = useScrollToTarget();
   const { items } = session;
   const flaggedItems = items.filter(({ flagged, isUnreadable }) => flagged && !isUnreadable);
@@ -69,7 +70,7 @@ export function SessionResult({ session, targetItemId }: SessionResultProps): Re
               flaggedItems.some(({ id }) => id === targetItemId) ? undefined : targetItemId
             }
             renderItem={(item, isTarget) => <AnswerRow item={item} isHighlighted={isTarget} />}
-            style={styles.rows}
+            style={[styles.rows, { backgroundColor: colors.card, borderColor: colors.border }]}
           />
         </ScrollContent>
       )}
@@ -79,5 +80,5 @@ export function SessionResult({ session, targetItemId }: SessionResultProps): Re
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
-  rows: { marginHorizontal: -spacing.sm, marginTop: -spacing.sm },
+  rows: { padding: spacing.sm, borderRadius: radii.card, borderWidth: 1 },
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, ThemedText } from '@/components';
+import { ThemedText } from '@/components';
 import { CrisisLink } from '@/features/safety/CrisisLink';
-import { useReportAiText } from '@/features/safety/useReportAiText';
-import { useTranslation } from '@/i18n';
+import { ReportAiTextButton } from '@/features/safety/ReportAiTextButton';
 import { spacing } from '@/theme';
 import type { Message, PersonaId } from '@/types/entities';
 
@@ -17,8 +16,6 @@ interface PersonaReplyProps {
 }
 
 export function PersonaReply({ message, personaId }: PersonaReplyProps): ReactNode {
-  const { t } = useTranslation();
-  const reportAiText = useReportAiText();
   return (
     <View>
       <ReplyHeader personaId={personaId} />
@@ -27,13 +24,7 @@ export function PersonaReply({ message, personaId }: PersonaReplyProps): ReactNo
       </ThemedText>
       <View style={styles.actions}>
         <RememberButton message={message} />
-        <IconButton
-          icon="flag"
-          variant="text"
-          iconColor="textSecondary"
-          accessibilityLabel={t('safety.report.action')}
-          onPress={() => reportAiText({ kind: 'reply', text: message.body })}
-        />
+        <ReportAiTextButton kind="reply" text={message.body} />
         {message.safetyFlag && <CrisisLink />}
       </View>
     </View>

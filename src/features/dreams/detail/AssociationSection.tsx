@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, ThemedText } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 import type { Dream } from '@/types/entities';
 
-import { SectionCard } from '../SectionCard';
 import { useDreamConversation } from '../useDreamConversation';
 
 export function AssociationSection({ dream }: { dream: Dream }): ReactNode {

@@ -3,6 +3,7 @@ import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, ThemedText, useDialogs } from '@/components';
+import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -55,10 +56,8 @@ export function AssociationFields({
 
   return (
     <View style={styles.section}>
-      <View>
-        <ThemedText role="heading" variant="heading">
-          {t('dreams.associations.title')}
-        </ThemedText>
+      <View style={styles.heading}>
+        <SectionHeading icon="link" title={t('dreams.associations.title')} />
         <ThemedText variant="bodySmall" color="textSecondary">
           {t('dreams.associations.hint')}
         </ThemedText>
@@ -86,5 +85,6 @@ export function AssociationFields({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md, marginTop: spacing.sm },
+  section: { gap: spacing.md },
+  heading: { gap: spacing.xs },
 });

@@ -1,20 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, MarkdownText, Notice, ThemedText } from '@/components';
+import { MarkdownText, Notice, ThemedText } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { AiLabel } from '@/features/safety/AiLabel';
 import { CrisisLink } from '@/features/safety/CrisisLink';
-import { useReportAiText } from '@/features/safety/useReportAiText';
+import { ReportAiTextButton } from '@/features/safety/ReportAiTextButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
+import { spacing } from '@/theme';
 import type { Dream } from '@/types/entities';
 
-import { SectionCard } from '../SectionCard';
 import { InterpretationControls } from './InterpretationControls';
 
 export function InterpretationSection({ dream }: { dream: Dream }): ReactNode {
   const { t, formatDate } = useTranslation();
-  const reportAiText = useReportAiText();
   const { interpretation, interpretedAt } = dream;
   const [initialInterpretedAt] = useState(interpretedAt);
   useAnnouncement(
@@ -41,14 +41,7 @@ export function InterpretationSection({ dream }: { dream: Dream }): ReactNode {
               <ThemedText variant="caption" color="textSecondary">
                 {interpretedAt && formatDate(new Date(interpretedAt), 'date')}
               </ThemedText>
-              <Button
-                variant="text"
-                size="small"
-                icon="flag"
-                label={t('safety.report.action')}
-                onPress={() => reportAiText({ kind: 'interpretation', text: interpretation })}
-                style={styles.report}
-              />
+              <ReportAiTextButton kind="interpretation" text={interpretation} />
             </View>
           </View>
         </>
@@ -64,6 +57,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginRight: -spacing.md,
   },
-  report: { paddingHorizontal: 0 },
 });

@@ -3,8 +3,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, ThemedText } from '@/components';
+import { BadgeList } from '@/components/Badge';
 import { useTranslation } from '@/i18n';
-import { radii, spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 import type { Dream, Stored } from '@/types/entities';
 import { truncateText } from '@/utils/codePoints';
 import { parseCalendarDate } from '@/utils/dates';
@@ -17,7 +18,6 @@ const EXCERPT_LENGTH = 140;
 
 export const DreamCard = memo(function DreamCard({ dream }: { dream: Stored<Dream> }): ReactNode {
   const { t, formatDate } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const date = parseCalendarDate(dream.dreamDate);
   const title = dream.isUnreadable ? t('common.unreadable') : getDreamTitle(dream);
@@ -44,17 +44,7 @@ export const DreamCard = memo(function DreamCard({ dream }: { dream: Stored<Drea
             {truncateText(dream.narrative, EXCERPT_LENGTH)}
           </ThemedText>
         )}
-        {themes.length > 0 && (
-          <View style={styles.themes}>
-            {themes.map((theme) => (
-              <View key={theme} style={[styles.theme, { backgroundColor: colors.accentTint }]}>
-                <ThemedText variant="caption" color="accent" numberOfLines={1}>
-                  {theme}
-                </ThemedText>
-              </View>
-            ))}
-          </View>
-        )}
+        <BadgeList labels={themes} />
       </View>
     </Card>
   );
@@ -64,11 +54,4 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.lg },
   date: { minWidth: 36, alignItems: 'center' },
   texts: { flex: 1, gap: spacing.xs },
-  themes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
-  theme: {
-    maxWidth: '100%',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radii.pill,
-  },
 });

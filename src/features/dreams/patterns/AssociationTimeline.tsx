@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ThemedText } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { useTranslation } from '@/i18n';
 import { spacing, useTheme } from '@/theme';
 import { parseCalendarDate } from '@/utils/dates';
 
-import { SectionCard } from '../SectionCard';
 import type { DatedAssociation } from './buildTagHistory';
 
 const INITIAL_ENTRY_COUNT = 5;

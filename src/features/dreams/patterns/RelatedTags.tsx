@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { useTranslation } from '@/i18n';
 import type { Tag } from '@/navigation/routes/dreams';
 
-import { SectionCard } from '../SectionCard';
 import type { TagHistory } from './buildTagHistory';
 import { ChipRow } from '../tags/ChipRow';
 import { TAG_KINDS } from '../tags/tagNames';

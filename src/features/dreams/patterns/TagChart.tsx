@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button, ThemedText } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { useTranslation } from '@/i18n';
 import type { Tag } from '@/navigation/routes/dreams';
 import type { TaggedDream } from '@/storage/loadTaggedDreams';
 
-import { SectionCard } from '../SectionCard';
 import { TagBar } from './TagBar';
 import { countTags } from '../tags/countTags';
 

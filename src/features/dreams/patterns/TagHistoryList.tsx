@@ -1,7 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ThemedText } from '@/components';
+import { EmptyState } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
+import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useTranslation } from '@/i18n';
 import type { Tag } from '@/navigation/routes/dreams';
 import { useDreamsByIdsQuery } from '@/queries/dreams';
@@ -9,7 +11,6 @@ import type { TaggedDream } from '@/storage/loadTaggedDreams';
 import { spacing, useTheme } from '@/theme';
 
 import { DreamList } from '../list/DreamList';
-import { SectionCard } from '../SectionCard';
 import { AssociationTimeline } from './AssociationTimeline';
 import { buildTagHistory } from './buildTagHistory';
 import { getTagColor } from './getTagColor';
@@ -49,15 +50,12 @@ export function TagHistoryList({ dreams, tag, onSelectTag }: TagHistoryListProps
       </SectionCard>
       <RelatedTags relatedTags={relatedTags} onSelect={onSelectTag} />
       {associations.length > 0 && <AssociationTimeline associations={associations} />}
-      <ThemedText role="heading" variant="heading" style={styles.listTitle}>
-        {t('patterns.dreamCount', { count: dreamIds.length })}
-      </ThemedText>
+      <SectionHeading icon="moon" title={t('patterns.dreamCount', { count: dreamIds.length })} />
     </View>
   );
   return <DreamList query={query} header={summary} />;
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md },
-  listTitle: { marginTop: spacing.md, marginBottom: -spacing.md, marginHorizontal: spacing.xs },
+  summary: { gap: spacing.md, marginBottom: -spacing.sm },
 });

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Chip, ThemedText } from '@/components';
+import { SectionCard } from '@/components/layout/SectionCard';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 import type { Dream } from '@/types/entities';
 
-import { SectionCard } from '../SectionCard';
 import { ChipRow } from './ChipRow';
 import { TAG_KINDS } from './tagNames';
 import { useTagEditing } from './useTagEditing';

@@ -29,12 +29,12 @@ export const MemoryItemCard = memo(function MemoryItemCard({
   const { t, formatDate } = useTranslation();
   const navigation = useNavigation();
   const deleteItem = useSingleFlight(useMemoryItemDeletion());
-  const sharingColor = isShared ? 'accent' : 'textSecondary';
+  const iconColor = isShared ? 'accent' : 'textSecondary';
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.header]}>
-        <Icon name={isShared ? 'eye' : 'eye-off'} size={14} color={sharingColor} />
-        <ThemedText variant="caption" color={sharingColor} style={styles.flexibleText}>
+        <Icon name={isShared ? 'eye' : 'eye-off'} size={14} color={iconColor} />
+        <ThemedText variant="caption" color="textSecondary" style={styles.flexibleText}>
           {t(isShared ? 'memory.item.shared' : 'memory.item.notShared')}
         </ThemedText>
         {item.isAiGenerated && <AiLabel />}

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ThemedText } from '@/components';
 import { spacing } from '@/theme';
+
+import { ThemedText } from '../ThemedText';
+import { Card } from './Card';
 
 type SectionCardProps = PropsWithChildren<{ title: string; titleAccessory?: ReactNode }>;
 
