@@ -100,3 +100,19 @@ test('patterns without dreams', async ({ app, page, t }) => {
   await expect(page.getByText(t('patterns.emptyJournal'))).toBeVisible();
   await app.captureScreen('patterns-empty');
 });
+
+test('an interpretation offline and in progress', async ({ app, page, t }) => {
+  const dream = buildDream({ associations: { water: 'Everything I have not answered. #stall' } });
+  await app.openSignedInApp({ journal: { dreams: [dream] } });
+  await app.openTab('DreamList');
+  await page.getByRole('button', { name: dream.title }).click();
+  await page.context().setOffline(true);
+  await page.getByText(t('errors.needsConnection')).scrollIntoViewIfNeeded();
+  await app.captureScreen('dream-offline');
+
+  await page.context().setOffline(false);
+  await page.getByText(t('errors.needsConnection')).waitFor({ state: 'hidden' });
+  await app.pressButton('dreams.interpretation.start');
+  await page.getByRole('progressbar').waitFor();
+  await app.captureScreen('dream-interpreting');
+});

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { interceptStatements } from '../support/interceptStatements';
 
 test('empty tabs', async ({ app, page }) => {
   await app.openSignedInApp();
@@ -8,3 +9,18 @@ test('empty tabs', async ({ app, page }) => {
     await app.captureScreen(`empty-${tab}`);
   }
 });
+
+for (const [state, fault, role, labelKey] of [
+  ['loading', 'block', 'progressbar', 'common.loading'],
+  ['error', 'reject', 'button', 'common.retry'],
+] as const) {
+  test(`a tab's ${state} state`, async ({ app, page, t }) => {
+    const interceptNextStatement = await interceptStatements(page);
+    await app.openSignedInApp();
+    await page.getByText(t('dialogue.list.empty')).waitFor();
+    await interceptNextStatement('BEGIN', fault);
+    await app.openTab('DreamList');
+    await page.getByRole(role, { name: t(labelKey) }).waitFor();
+    await app.captureScreen(`tab-${state}`);
+  });
+}
