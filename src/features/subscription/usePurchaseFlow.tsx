@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { Button, Dialog, useDialogs, useToasts } from '@/components';
+import { MessageDialog, useDialogs, useToasts } from '@/components';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 
@@ -45,13 +45,11 @@ export function usePurchaseFlow({ promptSignIn, onSubscribed }: PurchaseFlowOpti
 
   function explainProblem(problem: PurchaseProblem): Promise<void> {
     return showDialog((close) => (
-      <Dialog
+      <MessageDialog
         title={t(`subscription.problems.${problem}.title`)}
         message={t(`subscription.problems.${problem}.message`)}
-        onDismiss={close}
-      >
-        <Button label={t('common.close')} variant="secondary" onPress={close} />
-      </Dialog>
+        onClose={close}
+      />
     ));
   }
 
