@@ -1,3 +1,6 @@
+from tests.support.responses import get_error
+
+
 async def test_new_account_is_on_the_free_plan(client, create_account):
     account = await create_account()
 
@@ -9,7 +12,7 @@ async def test_new_account_is_on_the_free_plan(client, create_account):
 async def test_get_account_requires_a_token(client):
     response = await client.get("/account")
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
 async def test_patch_account_stores_the_locale(client, create_account):

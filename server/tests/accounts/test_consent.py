@@ -2,7 +2,8 @@ import pytest
 from websockets.asyncio.client import connect
 from websockets.exceptions import InvalidStatus
 
-from tests.support.ai_requests import MODEL_PATHS, get_error, post_request
+from tests.support.ai_requests import MODEL_PATHS, post_request
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize("path", MODEL_PATHS)

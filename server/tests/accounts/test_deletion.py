@@ -2,8 +2,9 @@ import pytest
 
 from app.accounts.service import delete_account
 from app.core.database import Base
-from tests.support.ai_requests import get_error, post_request
+from tests.support.ai_requests import post_request
 from tests.support.auth_requests import EMAIL
+from tests.support.responses import get_error
 from tests.support.store_requests import put_purchase
 from tests.support.tables import read_all_rows
 

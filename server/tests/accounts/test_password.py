@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.ai_requests import get_error
 from tests.support.auth_requests import PASSWORD, post_verify
+from tests.support.responses import get_error
 from tests.support.tables import read_all_rows
 
 NEW_PASSWORD = "a new password"

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 
-from tests.support.ai_requests import get_error
 from tests.support.auth_requests import EMAIL, get_wrong_code, post_verify
+from tests.support.responses import get_error
 
 
 async def test_age_of_17_is_rejected(client, request_code, clock):

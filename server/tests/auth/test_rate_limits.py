@@ -1,8 +1,8 @@
 import httpx
 import pytest
 
-from tests.support.ai_requests import get_error
 from tests.support.auth_requests import PASSWORD, post_code_request, post_verify
+from tests.support.responses import get_error
 
 ONE_REQUEST_PER_ADDRESS = {"auth_address_limit": "1/hour"}
 

@@ -7,8 +7,8 @@ from pydantic import TypeAdapter, ValidationError
 
 from app.auth.fields import Email
 from app.core.mailer import build_email
-from tests.support.ai_requests import get_error
 from tests.support.auth_requests import EMAIL, post_code_request
+from tests.support.responses import get_error
 from tests.support.tables import read_all_rows
 
 

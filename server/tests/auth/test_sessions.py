@@ -3,7 +3,7 @@ import base64
 import pytest
 from jose import jwt
 
-from tests.support.ai_requests import get_error
+from tests.support.responses import get_error
 
 
 async def test_sign_out_revokes_the_token(client, sign_in_with_code):

@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.support.ai_requests import get_error
 from tests.support.auth_requests import EMAIL, get_wrong_code, post_verify
+from tests.support.responses import get_error
 
 
 async def test_first_verification_creates_the_account(client, request_code):

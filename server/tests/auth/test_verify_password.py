@@ -1,7 +1,7 @@
 from app.auth.passwords import hash_password
 from app.auth.tokens import issue_token
-from tests.support.ai_requests import get_error
 from tests.support.auth_requests import EMAIL, PASSWORD, post_verify
+from tests.support.responses import get_error
 
 
 async def test_password_opens_the_account(client, password_account):

@@ -4,12 +4,8 @@ from collections import Counter
 import httpx
 import pytest
 
-from tests.support.ai_requests import (
-    build_persona_message,
-    build_user_message,
-    get_error,
-    post_request,
-)
+from tests.support.ai_requests import build_persona_message, build_user_message, post_request
+from tests.support.responses import get_error
 from tests.support.usage import get_message_count, set_request_count
 
 pytestmark = pytest.mark.usefixtures("model_provider")

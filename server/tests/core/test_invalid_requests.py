@@ -3,8 +3,9 @@ import json
 import pytest
 
 from app.core.schemas import MAX_BODY_BYTES
-from tests.support.ai_requests import get_error, post_request
+from tests.support.ai_requests import post_request
 from tests.support.auth_requests import build_verify_body, post_verify
+from tests.support.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -6,8 +6,8 @@ from sqlalchemy import NullPool, create_engine, text
 
 from app.core.database import build_driver_url
 from dev.databases import execute_on_server
-from tests.support.ai_requests import get_error
 from tests.support.auth_requests import EMAIL, post_code_request
+from tests.support.responses import get_error
 
 TERMINATE_OTHER_BACKENDS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "

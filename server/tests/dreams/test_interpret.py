@@ -5,11 +5,11 @@ import pytest
 from app.llm.prompt import read_prompt_section
 from tests.support.ai_requests import (
     build_interpret_request,
-    get_error,
     get_model_input,
     get_system_prompt,
     post_request,
 )
+from tests.support.responses import get_error
 from tests.support.usage import get_usage, set_request_count
 
 pytestmark = pytest.mark.usefixtures("model_provider")

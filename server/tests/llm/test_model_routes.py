@@ -11,13 +11,8 @@ from app.usage.models import UsageCounter
 from app.usage.plans import REFUNDS_PER_DAY
 from dev.http_server import serve_app
 from dev.model_provider import FakeModelProvider
-from tests.support.ai_requests import (
-    MODEL_PATHS,
-    REQUEST_BUILDERS,
-    get_error,
-    get_system_prompt,
-    post_request,
-)
+from tests.support.ai_requests import MODEL_PATHS, REQUEST_BUILDERS, get_system_prompt, post_request
+from tests.support.responses import get_error
 from tests.support.usage import set_request_count
 
 pytestmark = pytest.mark.parametrize("path", MODEL_PATHS)

@@ -7,9 +7,9 @@ from tests.support.ai_requests import (
     MODEL_PATHS,
     build_stream_message,
     collect_stream_events,
-    get_error,
     post_request,
 )
+from tests.support.responses import get_error
 
 PRIVATE_TEXT = "heron"
 

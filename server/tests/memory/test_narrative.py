@@ -5,7 +5,8 @@ import pytest
 
 from app.usage.plans import NARRATIVES_PER_DAY
 from dev.http_server import serve_app
-from tests.support.ai_requests import get_error, get_model_input, post_request
+from tests.support.ai_requests import get_model_input, post_request
+from tests.support.responses import get_error
 from tests.support.usage import get_usage
 
 pytestmark = pytest.mark.usefixtures("model_provider")

@@ -1,5 +1,6 @@
 from app.usage.plans import SUGGESTIONS_PER_DAY
-from tests.support.ai_requests import get_error, post_request
+from tests.support.ai_requests import post_request
+from tests.support.responses import get_error
 from tests.support.usage import get_message_count, set_request_count
 
 PATH = "/memory/suggestions"

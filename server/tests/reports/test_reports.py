@@ -4,7 +4,8 @@ from sqlalchemy import select
 from app.dreams.schemas import MAX_INTERPRETATION_LENGTH
 from app.reports.models import Report
 from app.usage.plans import REPORTS_PER_DAY
-from tests.support.ai_requests import build_report_request, get_error, post_request
+from tests.support.ai_requests import build_report_request, post_request
+from tests.support.responses import get_error
 from tests.support.usage import set_request_count
 
 

@@ -2,7 +2,7 @@ import pytest
 from fastapi import Response
 from fastapi.responses import JSONResponse
 
-from tests.support.ai_requests import get_error
+from tests.support.responses import get_error
 from tests.support.store_requests import PURCHASE_TOKEN, put_purchase
 
 

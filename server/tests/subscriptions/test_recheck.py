@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 from fastapi import Response
 
-from tests.support.ai_requests import get_error, post_request
+from tests.support.ai_requests import post_request
+from tests.support.responses import get_error
 from tests.support.store_requests import get_entitlement, put_purchase
 
 

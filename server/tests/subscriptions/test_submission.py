@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from fastapi import Response
 
-from tests.support.ai_requests import get_error
+from tests.support.responses import get_error
 from tests.support.store_requests import get_entitlement, put_purchase
 
 

@@ -54,10 +54,6 @@ async def post_request(client, account, path, **fields):
     return await client.post(path, json=REQUEST_BUILDERS[path](**fields), headers=account.headers)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_system_prompt(provider):
     return provider.requests[-1]["messages"][0]["content"]
 
