@@ -13,8 +13,13 @@ const DATE_PATTERNS = {
   date: 'PP',
   fullDate: 'PPPP',
   monthYear: 'LLLL y',
-  shortMonth: 'LLL',
   shortWeekday: 'EEE',
+};
+
+// date-fns pads the Macedonian day with a zero, and Spanish needs "de" between month and year.
+const DATE_PATTERN_OVERRIDES: Partial<Record<Locale, Partial<typeof DATE_PATTERNS>>> = {
+  mk: { date: 'd MMM y', fullDate: 'EEEE, d MMMM y' },
+  es: { monthYear: "LLLL 'de' y" },
 };
 
 type DateStyle = keyof typeof DATE_PATTERNS | 'time' | 'dateTime';
@@ -28,7 +33,8 @@ export function createFormatDate(
   uses24HourClock: boolean | null = null,
 ): FormatDate {
   const time = getTimePattern(uses24HourClock);
-  const patterns = { ...DATE_PATTERNS, time, dateTime: `${DATE_PATTERNS.date}, ${time}` };
+  const datePatterns = { ...DATE_PATTERNS, ...DATE_PATTERN_OVERRIDES[locale] };
+  const patterns = { ...datePatterns, time, dateTime: `${datePatterns.date}, ${time}` };
   return (date, style) => format(date, patterns[style], { locale: DATE_LOCALES[locale] });
 }
 
