@@ -1,5 +1,11 @@
-import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
+import { useDatabase } from '@/contexts/DatabaseContext';
 import { moveMessageToDraft } from '@/storage/conversationChanges';
 import {
   deleteMessage,
@@ -9,7 +15,7 @@ import {
 } from '@/storage/messageRepository';
 import type { Message, Stored } from '@/types/entities';
 
-import { useConversationMutation } from './conversations';
+import { invalidateConversationQueries, useConversationMutation } from './conversations';
 import { usePagedDatabaseQuery } from './databaseQueries';
 
 // Less than a page, so that the anchor is on the first one.
@@ -49,5 +55,11 @@ export function useMoveMessageToDraftMutation(): UseMutationResult<
 }
 
 export function useDeleteUnreadableMessageMutation(): UseMutationResult<void, Error, string> {
-  return useConversationMutation(deleteMessage);
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (messageId) =>
+      database.runDeletion((transaction) => deleteMessage(transaction, messageId)),
+    onSuccess: () => invalidateConversationQueries(queryClient),
+  });
 }

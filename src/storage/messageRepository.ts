@@ -55,16 +55,6 @@ export async function shiftLaterMessages(
   );
 }
 
-export async function getMessage(
-  { connection, codec }: Transaction,
-  id: string,
-): Promise<Stored<Message> | null> {
-  const row = await connection.getFirstAsync<Row<Message>>('SELECT * FROM messages WHERE id = ?', [
-    id,
-  ]);
-  return row && decodeMessage(codec, row);
-}
-
 export async function getFirstUserMessage(
   { connection, codec }: Transaction,
   conversationId: string,

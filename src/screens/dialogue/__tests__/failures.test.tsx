@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import { FieldDecodeError } from '@/storage/errors';
-import { identityCodec } from '@/storage/fieldCodec';
+import { UNREADABLE_VALUE } from '@/storage/fieldCodec';
 import { buildMemoryItem } from '@dev/factories';
 import { revokeToken } from '@tests/support/devApi';
 import { setNetworkConnected } from '@tests/support/deviceState';
@@ -13,6 +12,8 @@ import {
   sendMessage,
   waitForReplies,
 } from '@tests/support/dialogue';
+import { findFilesContaining } from '@tests/support/encryptedDatabase';
+import { DISK_FULL_MESSAGE, failTableWrites } from '@tests/support/failTableWrites';
 import { enterText, pressButton } from '@tests/support/interactions';
 
 const UNSENT_MESSAGE = { body: 'Never delivered', deliveryStatus: 'unsent' } as const;
@@ -112,14 +113,11 @@ it('asks for sign-in on Retry after the server rejects the token', async () => {
 
 it('keeps the text in the composer when the message cannot be stored', async () => {
   const { runTransaction, sockets } = await renderConversation();
-  await runTransaction(({ connection }) =>
-    connection.execAsync(`CREATE TRIGGER failInsert BEFORE INSERT ON messages
-      BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END`),
-  );
+  await failTableWrites({ runTransaction }, 'INSERT', 'messages');
 
   await sendMessage('I said yes again');
 
-  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  expect(await screen.findByText(DISK_FULL_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('I said yes again');
   expect(sockets).toEqual([]);
 });
@@ -133,17 +131,23 @@ it('disables the input and shows a banner offline', async () => {
   expect(screen.getByLabelText('Message')).toBeDisabled();
 });
 
-it('lets the user delete an unreadable message', async () => {
-  const decodeField = jest
-    .spyOn(identityCodec, 'decode')
-    .mockImplementation(async (value) =>
-      value === 'corrupt' ? Promise.reject(new FieldDecodeError()) : value,
-    );
-  const { listStoredMessages } = await renderConversation({ messages: [{ body: 'corrupt' }] });
+describe('deleting an unreadable message', () => {
+  async function deleteUnreadableMessage() {
+    const app = await renderConversation({ messages: [{ body: UNREADABLE_VALUE }] });
+    await pressButton('Delete');
+    await waitFor(() => expect(screen.queryByText(/^This entry is damaged/)).not.toBeOnTheScreen());
+    return app;
+  }
 
-  await pressButton('Delete');
+  it('removes it from the conversation', async () => {
+    const { listStoredMessages } = await deleteUnreadableMessage();
 
-  await waitFor(() => expect(screen.queryByText(/^This entry is damaged/)).not.toBeOnTheScreen());
-  expect(await listStoredMessages()).toEqual([]);
-  decodeField.mockRestore();
+    expect(await listStoredMessages()).toEqual([]);
+  });
+
+  it('leaves no copy of its stored value on disk', async () => {
+    const { dependencies } = await deleteUnreadableMessage();
+
+    expect(findFilesContaining(dependencies.databaseDirectory, UNREADABLE_VALUE)).toEqual([]);
+  });
 });
