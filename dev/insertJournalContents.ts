@@ -1,3 +1,4 @@
+import type { Journal } from '@/features/backup/journalTables';
 import { insertAssociationItem } from '@/storage/associationItemRepository';
 import { insertAssociationSession } from '@/storage/associationSessionRepository';
 import { insertConversation } from '@/storage/conversationRepository';
@@ -7,25 +8,9 @@ import type { Transaction } from '@/storage/JournalDatabase';
 import { insertMemoryItem } from '@/storage/memoryItemRepository';
 import { insertMessage } from '@/storage/messageRepository';
 import { updateUserSettings, type UserSettings } from '@/storage/userRepository';
-import type {
-  AssociationItem,
-  AssociationSession,
-  Conversation,
-  Draft,
-  Dream,
-  MemoryItem,
-  Message,
-} from '@/types/entities';
 
-export interface JournalContents {
+export interface JournalContents extends Journal {
   settings: Partial<UserSettings>;
-  conversations: Conversation[];
-  messages: Message[];
-  dreams: Dream[];
-  associationSessions: AssociationSession[];
-  associationItems: AssociationItem[];
-  memoryItems: MemoryItem[];
-  drafts: Draft[];
 }
 
 /** Seeds a journal through the production repositories. */

@@ -1,11 +1,10 @@
+import { buildConversationTitle } from '@/storage/conversationSummaries';
 import type { Conversation, Message, PersonaId } from '@/types/entities';
-import { truncateText } from '@/utils/codePoints';
 
 import entries from './conversations.json';
 import { getSampleId, getSampleInstant } from './sampleValues';
 
 const START_HOUR = 21;
-const MAX_TITLE_LENGTH = 80;
 
 type Entry = (typeof entries)[number];
 type MessageContent = Pick<Message, 'role' | 'personaId' | 'body' | 'systemEvent'>;
@@ -35,7 +34,7 @@ export function buildSampleConversations(now: Date): SampleConversation[] {
       systemPromptKey: dreamDaysAgo ? 'dream' : 'dialogue',
       sourceId: dreamDaysAgo ? getSampleId('dream', dreamDaysAgo) : null,
       status: status as Conversation['status'],
-      title: truncateText(turns[0]?.message ?? '', MAX_TITLE_LENGTH),
+      title: buildConversationTitle(turns[0]?.message ?? ''),
       startedAt: getSampleInstant(now, daysAgo, START_HOUR),
       updatedAt,
       endedAt: status === 'ended' ? updatedAt : null,

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from './normalizeText';
+
 /** Counts characters as the server does. `text.length` would count an emoji twice. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -5,7 +7,7 @@ export function countCodePoints(text: string): number {
 
 /** Returns `text` on one line, cut at a word boundary with an ellipsis if over `maxLength`. */
 export function truncateText(text: string, maxLength: number): string {
-  const codePoints = Array.from(text.trim().replace(/\s+/g, ' '));
+  const codePoints = Array.from(collapseWhitespace(text));
   if (codePoints.length <= maxLength) {
     return codePoints.join('');
   }

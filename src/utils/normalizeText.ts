@@ -13,11 +13,13 @@ const NON_WORD_CHARACTERS = /[^\p{L}\p{M}\p{N}]+/u;
  * Marks on Cyrillic consonants are kept, because ќ and к are different letters.
  */
 export function normalizeText(text: string): string {
-  return removeAccents(text.toLowerCase())
-    .replace(/ß/g, 'ss')
-    .replace(/[‘’]/g, "'")
-    .replace(WHITESPACE_EXCEPT_SINGLE_SPACE, ' ')
-    .trim();
+  const unaccentedText = removeAccents(text.toLowerCase());
+  return collapseWhitespace(unaccentedText.replace(/ß/g, 'ss').replace(/[‘’]/g, "'"));
+}
+
+/** Trims `text`, and replaces each run of whitespace in it with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(WHITESPACE_EXCEPT_SINGLE_SPACE, ' ');
 }
 
 /** Returns the normalized words of `text`, without punctuation or symbols. */

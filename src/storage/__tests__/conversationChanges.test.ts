@@ -1,6 +1,5 @@
 import { buildConversation, buildMessage } from '@dev/factories';
-import { insertJournalContents } from '@dev/insertJournalContents';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase } from '@tests/support/openTestDatabase';
 
 import {
   endConversation,
@@ -17,14 +16,7 @@ import { listChatHistory, listConversationMessages } from '../messageRepository'
 const conversation = buildConversation();
 const conversationId = conversation.id;
 const userMessage = buildMessage({ conversationId });
-
-async function openSeededDatabase() {
-  const database = await openTestDatabase();
-  await database.runTransaction((transaction) =>
-    insertJournalContents(transaction, { conversations: [conversation], messages: [userMessage] }),
-  );
-  return database;
-}
+const journal = { conversations: [conversation], messages: [userMessage] };
 
 async function listMessageIds(transaction: Transaction) {
   const { items } = await listConversationMessages(transaction, conversationId, { cursor: null });
@@ -32,7 +24,7 @@ async function listMessageIds(transaction: Transaction) {
 }
 
 it('keeps only the last of two consecutive dividers', async () => {
-  const database = await openSeededDatabase();
+  const database = await openSeededDatabase(journal);
 
   await database.runTransaction(async (transaction) => {
     await switchPersona(transaction, { id: 'first', conversationId }, 'shadow');
@@ -43,7 +35,7 @@ it('keeps only the last of two consecutive dividers', async () => {
 });
 
 it('adds no closing line to a conversation that has ended', async () => {
-  const database = await openSeededDatabase();
+  const database = await openSeededDatabase(journal);
 
   await database.runTransaction(async (transaction) => {
     await endConversation(transaction, { id: 'first', conversationId });
@@ -54,7 +46,7 @@ it('adds no closing line to a conversation that has ended', async () => {
 });
 
 it('discards a reply that arrives after the end', async () => {
-  const database = await openSeededDatabase();
+  const database = await openSeededDatabase(journal);
   const reply = { id: 'reply', personaId: 'mirror', body: 'Go on.', safetyFlag: false } as const;
 
   await database.runTransaction(async (transaction) => {
@@ -66,7 +58,7 @@ it('discards a reply that arrives after the end', async () => {
 });
 
 it('clears the title when the only message moves to the draft', async () => {
-  const database = await openSeededDatabase();
+  const database = await openSeededDatabase(journal);
 
   await database.runTransaction((transaction) =>
     moveMessageToDraft(transaction, userMessage, userMessage.body),
@@ -78,7 +70,7 @@ it('clears the title when the only message moves to the draft', async () => {
 });
 
 it('leaves an unreadable message out of the chat history', async () => {
-  const database = await openSeededDatabase();
+  const database = await openSeededDatabase(journal);
   await database.setCodec({
     ...identityCodec,
     decode: () => Promise.reject(new FieldDecodeError()),

@@ -1,7 +1,6 @@
 import type { Draft } from '@/types/entities';
 import { buildDream } from '@dev/factories';
-import { insertJournalContents } from '@dev/insertJournalContents';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase, openTestDatabase } from '@tests/support/openTestDatabase';
 
 import { listDrafts, NEW_OWNER_ID, saveDraft } from '../draftRepository';
 
@@ -31,11 +30,8 @@ it('stores no draft for an owner that does not exist', async () => {
 });
 
 it('deletes a draft with its owner', async () => {
-  const database = await openTestDatabase();
   const dream = buildDream();
-  await database.runTransaction((transaction) =>
-    insertJournalContents(transaction, { dreams: [dream], drafts: [buildDraft(dream.id)] }),
-  );
+  const database = await openSeededDatabase({ dreams: [dream], drafts: [buildDraft(dream.id)] });
 
   await database.runTransaction(({ connection }) => connection.execAsync('DELETE FROM dreams'));
 

@@ -1,24 +1,18 @@
-import type { Dream } from '@/types/entities';
 import { buildDream } from '@dev/factories';
-import { insertJournalContents } from '@dev/insertJournalContents';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase } from '@tests/support/openTestDatabase';
 
 import { identityCodec } from '../fieldCodec';
 import { loadTaggedDreams } from '../loadTaggedDreams';
 
 const manyDreams = Array.from({ length: 1000 }, () => buildDream());
 
-async function createDatabase(dreams: Dream[]) {
-  const database = await openTestDatabase();
-  await database.runTransaction((transaction) => insertJournalContents(transaction, { dreams }));
-  return database;
-}
-
 it('decodes only the tag columns of the dreams from startDate on', async () => {
-  const database = await createDatabase([
-    buildDream({ dreamDate: '2026-03-01', images: ['water'], themes: ['duty'] }),
-    buildDream({ dreamDate: '2026-02-28', images: ['train'] }),
-  ]);
+  const database = await openSeededDatabase({
+    dreams: [
+      buildDream({ dreamDate: '2026-03-01', images: ['water'], themes: ['duty'] }),
+      buildDream({ dreamDate: '2026-02-28', images: ['train'] }),
+    ],
+  });
   const decode = jest.fn(identityCodec.decode);
   await database.setCodec({ ...identityCodec, decode });
 
@@ -28,7 +22,7 @@ it('decodes only the tag columns of the dreams from startDate on', async () => {
 });
 
 it('returns each dream once across pages', async () => {
-  const dreams = await loadTaggedDreams(await createDatabase(manyDreams));
+  const dreams = await loadTaggedDreams(await openSeededDatabase({ dreams: manyDreams }));
 
   expect(dreams.map(({ id }) => id).sort()).toEqual(manyDreams.map(({ id }) => id).sort());
 });
@@ -36,7 +30,7 @@ it('returns each dream once across pages', async () => {
 it('reports progress between pages', async () => {
   const onProgress = jest.fn();
 
-  await loadTaggedDreams(await createDatabase(manyDreams), { onProgress });
+  await loadTaggedDreams(await openSeededDatabase({ dreams: manyDreams }), { onProgress });
 
   expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75]);
 });
@@ -45,13 +39,13 @@ it('stops once aborted', async () => {
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: () => controller.abort() };
 
-  await expect(loadTaggedDreams(await createDatabase(manyDreams), options)).rejects.toThrow(
-    'aborted',
-  );
+  await expect(
+    loadTaggedDreams(await openSeededDatabase({ dreams: manyDreams }), options),
+  ).rejects.toThrow('aborted');
 });
 
 it('gives an unreadable dream no tags', async () => {
-  const database = await createDatabase([buildDream({ themes: ['duty'] })]);
+  const database = await openSeededDatabase({ dreams: [buildDream({ themes: ['duty'] })] });
   await database.runTransaction(({ connection }) =>
     connection.execAsync("UPDATE dreams SET images = '{'"),
   );

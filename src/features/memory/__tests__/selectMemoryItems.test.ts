@@ -2,8 +2,7 @@ import fc from 'fast-check';
 
 import type { MemoryItem, Stored } from '@/types/entities';
 import { buildMemoryItem } from '@dev/factories';
-import { insertJournalContents } from '@dev/insertJournalContents';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase } from '@tests/support/openTestDatabase';
 
 import { loadSelectedMemoryItems } from '../loadSharedMemoryItems';
 import { MEMORY_KINDS } from '../memoryKinds';
@@ -47,11 +46,8 @@ it('selects the same items from the newest stored pages as from all items', asyn
     .map(({ day, kind }) => buildItem(day, { kind }));
   await fc.assert(
     fc.asyncProperty(fc.array(itemArbitrary, { maxLength: 150, size: 'max' }), async (items) => {
-      const database = await openTestDatabase();
       const memoryItems = items.map(({ isUnreadable, ...item }) => item);
-      await database.runTransaction((transaction) =>
-        insertJournalContents(transaction, { memoryItems }),
-      );
+      const database = await openSeededDatabase({ memoryItems });
 
       expect(await database.runTransaction(loadSelectedMemoryItems)).toEqual(
         selectMemoryItems(items),

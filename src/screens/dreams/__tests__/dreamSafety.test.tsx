@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { CRISIS_SHEET_TITLE } from '@tests/support/dialogue';
 import { INTERPRETATION_TEXT, renderDreamDetail } from '@tests/support/dreamSteps';
 import { pressButton } from '@tests/support/interactions';
 
-const CRISIS_SHEET_TITLE = 'Help is within reach';
 const associations = { water: 'Crying' };
 const interpretation = 'An earlier reading.';
 
