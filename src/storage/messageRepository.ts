@@ -21,6 +21,16 @@ export async function insertMessage(
   await insertRow(connection, 'messages', { ...message, body: await codec.encode(message.body) });
 }
 
+export async function getMessage(
+  { connection, codec }: Transaction,
+  id: string,
+): Promise<Stored<Message> | null> {
+  const row = await connection.getFirstAsync<Row<Message>>('SELECT * FROM messages WHERE id = ?', [
+    id,
+  ]);
+  return row && decodeMessage(codec, row);
+}
+
 export function updateMessage(
   { connection }: Transaction,
   id: string,
