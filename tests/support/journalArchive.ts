@@ -9,9 +9,6 @@ import { createFormatDate } from '@/i18n/createFormatDate';
 import { createTranslate } from '@/i18n/createTranslate';
 import type { JournalDatabase } from '@/storage/JournalDatabase';
 import type { Locale } from '@/types/api';
-import { insertJournalContents, type JournalContents } from '@dev/insertJournalContents';
-
-import { openTestDatabase } from './openTestDatabase';
 
 export function buildExportOptions(locale: Locale = 'en') {
   return {
@@ -24,12 +21,6 @@ export function buildExportOptions(locale: Locale = 'en') {
     },
     localization: { locale, t: createTranslate(locale), formatDate: createFormatDate(locale) },
   };
-}
-
-export async function openSeededDatabase(contents: Partial<JournalContents>) {
-  const database = await openTestDatabase();
-  await database.runTransaction((transaction) => insertJournalContents(transaction, contents));
-  return database;
 }
 
 export async function exportZip(database: JournalDatabase) {

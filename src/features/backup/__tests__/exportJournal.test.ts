@@ -7,11 +7,10 @@ import {
 import {
   buildExportOptions,
   exportZip,
-  openSeededDatabase,
   readZipFiles,
   restoreZip,
 } from '@tests/support/journalArchive';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase, openTestDatabase } from '@tests/support/openTestDatabase';
 
 import { exportJournal } from '../export/exportJournal';
 import { createEmptyJournal, type Journal } from '../journalTables';

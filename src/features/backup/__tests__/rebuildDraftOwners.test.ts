@@ -8,8 +8,8 @@ import {
   buildMemoryItem,
 } from '@dev/factories';
 import { readJournalContents } from '@tests/support/encryptedDatabase';
-import { exportZip, openSeededDatabase, restoreZip } from '@tests/support/journalArchive';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { exportZip, restoreZip } from '@tests/support/journalArchive';
+import { openSeededDatabase, openTestDatabase } from '@tests/support/openTestDatabase';
 
 const TEXT = 'The cellar door was open';
 

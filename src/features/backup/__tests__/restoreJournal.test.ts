@@ -14,9 +14,9 @@ import {
   setPassphrase,
   TEST_PASSPHRASE,
 } from '@tests/support/encryptedDatabase';
-import { buildExportZip, openSeededDatabase, restoreZip } from '@tests/support/journalArchive';
+import { buildExportZip, restoreZip } from '@tests/support/journalArchive';
 import { openFaultyDatabase } from '@tests/support/openFaultyDatabase';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase, openTestDatabase } from '@tests/support/openTestDatabase';
 
 import { countEntities, createEmptyJournal } from '../journalTables';
 import { previewRestore, restoreJournal } from '../restore/restoreJournal';

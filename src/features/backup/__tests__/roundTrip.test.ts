@@ -7,14 +7,9 @@ import { rekeyJournal } from '@/storage/rekeyJournal';
 import { buildDream } from '@dev/factories';
 import { readJournalContents, TEST_PASSPHRASE } from '@tests/support/encryptedDatabase';
 import { journalArbitrary } from '@tests/support/journalArbitrary';
-import {
-  exportZip,
-  openSeededDatabase,
-  readZipFiles,
-  restoreZip,
-} from '@tests/support/journalArchive';
+import { exportZip, readZipFiles, restoreZip } from '@tests/support/journalArchive';
 import { nodeCrypto } from '@tests/support/nodeCrypto';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase, openTestDatabase } from '@tests/support/openTestDatabase';
 
 import { TABLE_NAMES } from '../journalTables';
 import { SCAN_PAGE_SIZE } from '../scanJournal';
