@@ -1,5 +1,6 @@
 """Rate limiting by client address. The counters are per process."""
 
+import logging
 import math
 import time
 from collections.abc import Awaitable, Callable
@@ -10,6 +11,9 @@ from slowapi.errors import RateLimitExceeded
 from slowapi.util import get_remote_address
 
 from app.core.errors import RateLimitedError
+
+# At the WARNING level, slowapi logs the address of every client that exceeds a limit.
+logging.getLogger("slowapi").setLevel(logging.ERROR)
 
 
 def create_address_limit(limit: str) -> Callable[[Request], Awaitable[None]]:

@@ -116,3 +116,13 @@ async def test_address_limit_spares_other_clients(app, client):
         response = await post_code_request(other_client, "ben@example.com")
 
     assert response.status_code == 204
+
+
+@pytest.mark.parametrize("settings_overrides", [ONE_REQUEST_PER_ADDRESS])
+async def test_limited_client_address_is_not_logged(client, caplog):
+    await post_code_request(client)
+
+    response = await post_code_request(client, "ben@example.com")
+
+    assert response.status_code == 429
+    assert "127.0.0.1" not in caplog.text
