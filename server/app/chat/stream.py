@@ -22,8 +22,10 @@ from app.chat.schemas import (
 )
 from app.chat.service import create_reply
 from app.context import AppContext
+from app.core.errors import ApiError
 from app.core.schemas import MAX_BODY_BYTES
 from app.llm.completion import StreamedCompletion
+from app.llm.errors import ProviderError
 from app.llm.redaction import redact_error
 
 # Starlette and uvicorn raise RuntimeError for a send on a socket that is already closed.
@@ -40,9 +42,8 @@ class EventSender:
         self._next_delta_time = time.monotonic()
 
     async def send_progress(self, completion: StreamedCompletion) -> None:
-        if completion.safety_flag and not self._has_sent_flag:
-            self._has_sent_flag = True
-            await self.send_event(SafetyFlagEvent(type="safetyFlag"))
+        if completion.safety_flag:
+            await self._send_flag_once()
         partial_reply = completion.partial_fields.get("reply")
         is_delta_due = completion.is_finished or time.monotonic() >= self._next_delta_time
         if not (is_delta_due and isinstance(partial_reply, str)):
@@ -53,10 +54,25 @@ class EventSender:
             self._next_delta_time = time.monotonic() + MIN_DELTA_INTERVAL_SECONDS
             await self.send_event(DeltaEvent(type="delta", text=text))
 
+    async def send_error(self, error: ApiError) -> None:
+        # A chunk that fails the reply never reaches send_progress, and it can contain the flag.
+        if isinstance(error, ProviderError) and error.safety_flag:
+            await self._send_flag_once()
+        await self.send_event(
+            ErrorEvent(
+                type="error", status=error.status_code, code=error.code, message=error.message
+            )
+        )
+
     async def send_event(self, event: ChatStreamEvent) -> None:
         # A disconnect must reach the service as a cancellation, because an exception is refunded.
         with suppress(*DISCONNECT_ERRORS):
             await self._websocket.send_text(event.model_dump_json())
+
+    async def _send_flag_once(self) -> None:
+        if not self._has_sent_flag:
+            self._has_sent_flag = True
+            await self.send_event(SafetyFlagEvent(type="safetyFlag"))
 
 
 async def serve_chat_stream(context: AppContext, websocket: WebSocket) -> None:
@@ -71,13 +87,8 @@ async def serve_chat_stream(context: AppContext, websocket: WebSocket) -> None:
         await sender.send_event(
             ResultEvent(type="result", reply=response.reply, safety_flag=response.safety_flag)
         )
-    except Exception as exception:
-        error = redact_error(exception)
-        await sender.send_event(
-            ErrorEvent(
-                type="error", status=error.status_code, code=error.code, message=error.message
-            )
-        )
+    except Exception as error:
+        await sender.send_error(redact_error(error))
     with suppress(*DISCONNECT_ERRORS):
         await websocket.close()
 

@@ -7,6 +7,7 @@ from websockets import ConnectionClosedError
 
 from app.core.schemas import MAX_BODY_BYTES
 from dev.http_server import serve_app
+from dev.model_provider import encode_chunk
 from tests.support.ai_requests import (
     build_stream_message,
     collect_stream_events,
@@ -101,6 +102,16 @@ async def test_flag_is_sent_although_the_stream_breaks(stream_reply):
     types = get_types(await stream_reply(text="#crisis #break"))
 
     assert (types[0], types[-1]) == ("safetyFlag", "error")
+
+
+@pytest.mark.parametrize("finish_reason", ["content_filter", "length"])
+async def test_flag_is_sent_when_its_chunk_also_fails_the_reply(
+    stream_reply, monkeypatch, finish_reason
+):
+    chunk = encode_chunk({"content": '{"safetyFlag": true, "reply": "Are'}, finish_reason)
+    monkeypatch.setattr("dev.model_provider.encode_chunk", lambda *_: chunk)
+
+    assert get_types(await stream_reply()) == ["safetyFlag", "error"]
 
 
 @pytest.mark.parametrize(
