@@ -13,12 +13,17 @@ from app.llm.completion import StreamedCompletion
 from app.llm.errors import (
     ProviderError,
     ProviderFailedError,
+    ProviderRefusedError,
     ProviderTimeoutError,
     ProviderUnavailableError,
 )
 from app.llm.prompt import OutputT, Prompt, build_request_body
 
 logger = logging.getLogger(__name__)
+
+# Content filters reject a prompt with these statuses. The response body is not read, because its
+# format differs between providers and it can quote the user's text.
+CONTENT_FILTER_STATUSES = {400, 403}
 
 ProgressCallback = Callable[[StreamedCompletion], Awaitable[None]]
 
@@ -63,8 +68,13 @@ async def _stream_chunks(
     http_client: httpx.AsyncClient, body: dict[str, object]
 ) -> AsyncGenerator[str]:
     async with aconnect_sse(http_client, "POST", "chat/completions", json=body) as source:
+        status = source.response.status_code
+        if status in CONTENT_FILTER_STATUSES:
+            raise ProviderRefusedError(
+                f"The model provider refused the request with HTTP {status}."
+            )
         if not source.response.is_success:
-            raise ProviderUnavailableError(f"HTTP {source.response.status_code}")
+            raise ProviderUnavailableError(f"HTTP {status}")
         async with aclosing(source.aiter_sse()) as events:
             async for event in events:
                 if event.data == "[DONE]":

@@ -15,6 +15,7 @@ from app.llm.errors import (
     ProviderFailedError,
     ProviderRefusedError,
     ProviderTimeoutError,
+    ProviderUnavailableError,
 )
 from app.llm.http_client import create_model_http_client
 from app.llm.prompt import Prompt
@@ -108,9 +109,22 @@ async def test_refusal_fails(events):
         await generate_from_events(events)
 
 
-@pytest.mark.parametrize("status_code", [302, 401, 429, 500, 503])
-async def test_unsuccessful_status_fails(status_code):
-    with pytest.raises(ProviderFailedError, match=f"HTTP {status_code}"):
+@pytest.mark.parametrize("status_code", [400, 403])
+async def test_content_filter_status_is_a_refusal(status_code):
+    with pytest.raises(ProviderRefusedError):
+        await generate_from_events(['{"error": {"code": "content_filter"}}'], status_code)
+
+
+async def test_content_filter_response_is_logged_without_its_body(caplog):
+    with pytest.raises(ProviderRefusedError):
+        await generate_from_events(['{"error": {"flagged_input": "my secret"}}'], 403)
+
+    assert caplog.messages == ["The model provider refused the request with HTTP 403."]
+
+
+@pytest.mark.parametrize("status_code", [302, 401, 404, 429, 500, 503])
+async def test_other_unsuccessful_status_is_an_outage(status_code):
+    with pytest.raises(ProviderUnavailableError, match=f"HTTP {status_code}"):
         await generate_from_events([CONTENT, STOP], status_code)
 
 
