@@ -28,11 +28,12 @@ export class JournalDatabase {
     return this.mutex.runExclusive(() => this.commitOperation(operation));
   }
 
-  /** Runs a transaction that deletes text, then truncates the WAL, which still holds a copy. */
+  /** Runs a transaction that deletes or replaces text, then truncates the WAL, which has a copy. */
   runDeletion(operation: Operation<void>): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.commitOperation(operation);
-      await this.truncateWal();
+      // A full disk can fail the checkpoint after the commit has succeeded. The next call repeats it.
+      await this.truncateWal().catch(() => undefined);
     });
   }
 

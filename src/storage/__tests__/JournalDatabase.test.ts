@@ -16,6 +16,10 @@ function writeDream(transaction: Transaction) {
   return insertDream(transaction, dream);
 }
 
+function deleteDreams({ connection }: Transaction) {
+  return connection.execAsync('DELETE FROM dreams');
+}
+
 it('keeps a committed transaction when the app is killed', async () => {
   const journal = await openFaultyDatabase({});
   await journal.database.runTransaction(writeDream);
@@ -92,7 +96,27 @@ it('closes its connection only once', async () => {
 it('leaves no deleted text in the file or its WAL', async () => {
   const { database, directory } = await openFaultyDatabase({ dreams: [dream] });
 
-  await database.runDeletion(({ connection }) => connection.execAsync('DELETE FROM dreams'));
+  await database.runDeletion(deleteDreams);
 
   expect(findFilesContaining(directory, dream.narrative)).toEqual([]);
+});
+
+describe('when the disk is too full for the checkpoint after a deletion', () => {
+  it('reports the committed transaction as a success', async () => {
+    const { database, failWrites } = await openFaultyDatabase({ dreams: [dream] });
+    failWrites((sql) => sql.includes('wal_checkpoint'));
+
+    await expect(database.runDeletion(deleteDreams)).resolves.toBeUndefined();
+  });
+
+  it('removes the text with the next deletion', async () => {
+    const { database, directory, failWrites } = await openFaultyDatabase({ dreams: [dream] });
+    failWrites((sql) => sql.includes('wal_checkpoint'));
+    await database.runDeletion(deleteDreams);
+
+    failWrites(() => false);
+    await database.runDeletion(deleteDreams);
+
+    expect(findFilesContaining(directory, dream.narrative)).toEqual([]);
+  });
 });
