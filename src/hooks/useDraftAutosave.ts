@@ -33,9 +33,11 @@ export function useDraftAutosave({ kind, ownerId }: DraftKey): DraftAutosave {
     }
     const draft = { kind, ownerId, body: edit.body, updatedAt: getCurrentInstant() };
     try {
-      await database.runTransaction((transaction) =>
-        draft.body === '' ? deleteDraft(transaction, draft) : saveDraft(transaction, draft),
-      );
+      if (draft.body === '') {
+        await database.runDeletion((transaction) => deleteDraft(transaction, draft));
+      } else {
+        await database.runTransaction((transaction) => saveDraft(transaction, draft));
+      }
       // A failed write keeps the edit, so that the next flush tries again.
       if (unsavedEdit.current === edit) {
         unsavedEdit.current = null;

@@ -5,7 +5,8 @@ import { DatabaseContext } from '@/contexts/DatabaseContext';
 import { getDraft, NEW_OWNER_ID } from '@/storage/draftRepository';
 import { setAppState } from '@tests/support/deviceState';
 import { failTableWrites } from '@tests/support/failTableWrites';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { findFilesContaining } from '@tests/support/encryptedDatabase';
+import { openFaultyDatabase } from '@tests/support/openFaultyDatabase';
 
 import { useDraftAutosave } from '../useDraftAutosave';
 
@@ -17,7 +18,7 @@ const DRAFT_KEY = { kind: 'dream', ownerId: NEW_OWNER_ID } as const;
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
 
 async function renderAutosave() {
-  const database = await openTestDatabase();
+  const { database, directory } = await openFaultyDatabase({});
   const activeDatabase = { journalId: 'journal', database, eraseJournal: jest.fn() };
   const wrapper = ({ children }: PropsWithChildren) => (
     <DatabaseContext value={activeDatabase}>{children}</DatabaseContext>
@@ -27,6 +28,7 @@ async function renderAutosave() {
   return {
     ...result.current,
     unmount,
+    directory,
     readDraft: () => runTransaction((transaction) => getDraft(transaction, DRAFT_KEY)),
     failDraftWrites: () => failTableWrites({ runTransaction }, 'INSERT', 'drafts'),
   };
@@ -82,6 +84,17 @@ it('deletes the draft when the text is emptied', async () => {
   jest.advanceTimersByTime(500);
 
   expect(await readDraft()).toBeNull();
+});
+
+it('leaves no copy of a discarded draft in the file or its WAL', async () => {
+  const { scheduleSave, directory } = await renderAutosave();
+  scheduleSave('A heron');
+  await jest.advanceTimersByTimeAsync(500);
+
+  scheduleSave('');
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(findFilesContaining(directory, 'A heron')).toEqual([]);
 });
 
 it('stores nothing after cancelSave', async () => {
