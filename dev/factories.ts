@@ -1,4 +1,4 @@
-// Entities with valid defaults, for tests, benchmarks and the sample journal.
+// Entities with valid defaults, for tests and benchmarks.
 
 import type {
   AssociationItem,

@@ -4,10 +4,12 @@ import { insertAssociationSession } from '@/storage/associationSessionRepository
 import { insertConversation } from '@/storage/conversationRepository';
 import { saveDraft } from '@/storage/draftRepository';
 import { insertDream } from '@/storage/dreamRepository';
-import type { Transaction } from '@/storage/JournalDatabase';
+import type { JournalDatabase, Transaction } from '@/storage/JournalDatabase';
 import { insertMemoryItem } from '@/storage/memoryItemRepository';
 import { insertMessage } from '@/storage/messageRepository';
+import { openJournalDatabase } from '@/storage/openJournalDatabase';
 import { updateUserSettings, type UserSettings } from '@/storage/userRepository';
+import type { SqlConnection } from '@/types/database';
 
 export interface JournalContents extends Journal {
   settings: Partial<UserSettings>;
@@ -18,7 +20,7 @@ export async function insertJournalContents(
   transaction: Transaction,
   contents: Partial<JournalContents>,
 ): Promise<void> {
-  async function insertEntities<Entity>(
+  async function insertEachEntity<Entity>(
     insertEntity: (transaction: Transaction, entity: Entity) => Promise<void>,
     entities: Entity[] = [],
   ): Promise<void> {
@@ -30,11 +32,21 @@ export async function insertJournalContents(
   if (contents.settings) {
     await updateUserSettings(transaction, contents.settings);
   }
-  await insertEntities(insertConversation, contents.conversations);
-  await insertEntities(insertMessage, contents.messages);
-  await insertEntities(insertDream, contents.dreams);
-  await insertEntities(insertAssociationSession, contents.associationSessions);
-  await insertEntities(insertAssociationItem, contents.associationItems);
-  await insertEntities(insertMemoryItem, contents.memoryItems);
-  await insertEntities(saveDraft, contents.drafts);
+  await insertEachEntity(insertConversation, contents.conversations);
+  await insertEachEntity(insertMessage, contents.messages);
+  await insertEachEntity(insertDream, contents.dreams);
+  await insertEachEntity(insertAssociationSession, contents.associationSessions);
+  await insertEachEntity(insertAssociationItem, contents.associationItems);
+  await insertEachEntity(insertMemoryItem, contents.memoryItems);
+  await insertEachEntity(saveDraft, contents.drafts);
+}
+
+/** Migrates the database of `connection` and inserts `contents`. The connection stays open. */
+export async function seedDatabase(
+  connection: SqlConnection,
+  contents: Partial<JournalContents>,
+): Promise<JournalDatabase> {
+  const database = await openJournalDatabase(connection);
+  await database.runTransaction((transaction) => insertJournalContents(transaction, contents));
+  return database;
 }

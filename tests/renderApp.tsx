@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
-import type { Transaction } from '@/storage/JournalDatabase';
+import type { JournalDatabase, Transaction } from '@/storage/JournalDatabase';
 import { getDatabaseFileName, openJournalDatabase } from '@/storage/openJournalDatabase';
 import { PREFERENCES_KEY } from '@/storage/preferenceStorage';
 import { SESSION_TOKEN_KEY } from '@/storage/secureStoreKeys';
@@ -43,17 +43,21 @@ export async function prepareSignedInDevice({
   await dependencies.secureStore.setItem(SESSION_TOKEN_KEY, storage[SESSION_TOKEN_KEY]);
 
   /** Runs `operation` on the journal's file through a second connection. */
-  async function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>) {
+  async function accessDatabase<Result>(operation: (database: JournalDatabase) => Promise<Result>) {
     const connection = await dependencies.openDatabase(getDatabaseFileName(session.journalId));
     const database = await openJournalDatabase(connection);
-    return database.runTransaction(operation).finally(() => database.closeConnection());
+    return operation(database).finally(() => database.closeConnection());
+  }
+
+  function runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>) {
+    return accessDatabase((database) => database.runTransaction(operation));
   }
 
   const settings = { aiConsentProvider: session.account.modelProviderName, ...journal.settings };
   await runTransaction((transaction) =>
     insertJournalContents(transaction, { ...journal, settings }),
   );
-  return { ...session, dependencies, runTransaction };
+  return { ...session, dependencies, accessDatabase, runTransaction };
 }
 
 /** Renders the app on its first tab, for a new account that has consented to AI requests. */

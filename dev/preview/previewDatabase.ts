@@ -1,9 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { openJournalDatabase } from '@/storage/openJournalDatabase';
 import type { SqlConnection } from '@/types/database';
 
-import { insertJournalContents } from '../insertJournalContents';
+import { seedDatabase } from '../insertJournalContents';
 
 // SQLite's browser file system limits a path to 64 bytes, its "-journal" suffix included.
 const MAX_FILE_NAME_LENGTH = 40;
@@ -13,10 +12,7 @@ export async function openPreviewDatabase(fileName: string): Promise<SqlConnecti
   // Playwright leaves the contents that a test starts with in `journalSeed`.
   const seed = localStorage.getItem('journalSeed');
   if (seed !== null) {
-    const database = await openJournalDatabase(connection);
-    await database.runTransaction((transaction) =>
-      insertJournalContents(transaction, JSON.parse(seed)),
-    );
+    await seedDatabase(connection, JSON.parse(seed));
     localStorage.removeItem('journalSeed');
   }
   return connection;

@@ -1,9 +1,9 @@
-import { getDatabaseFileName, openJournalDatabase } from '@/storage/openJournalDatabase';
+import { getDatabaseFileName } from '@/storage/openJournalDatabase';
 import type { SqlConnection } from '@/types/database';
 import type { AppDependencies } from '@/types/dependencies';
 
 import { buildSampleJournal } from '.';
-import { insertJournalContents } from '../insertJournalContents';
+import { seedDatabase } from '../insertJournalContents';
 
 const SAMPLE_LOGIN_EMAIL = 'premium@example.com';
 const IS_INSERTED_KEY = 'isSampleJournalInserted';
@@ -19,10 +19,7 @@ export function addSampleJournal(dependencies: AppDependencies): AppDependencies
     const connection = await dependencies.openDatabase(fileName);
     const sampleFileName = getDatabaseFileName(await crypto.hashSha256(SAMPLE_LOGIN_EMAIL));
     if (fileName === sampleFileName && (await preferenceStore.getItem(IS_INSERTED_KEY)) === null) {
-      const database = await openJournalDatabase(connection);
-      await database.runTransaction((transaction) =>
-        insertJournalContents(transaction, buildSampleJournal(new Date())),
-      );
+      await seedDatabase(connection, buildSampleJournal(new Date()));
       await preferenceStore.setItem(IS_INSERTED_KEY, 'true');
     }
     return connection;

@@ -2,9 +2,8 @@
 
 import { screen } from '@testing-library/react-native';
 
-import type { JournalDatabase, Transaction } from '@/storage/JournalDatabase';
+import type { Transaction } from '@/storage/JournalDatabase';
 import { storeKeyCopies } from '@/storage/keyCopies';
-import { getDatabaseFileName, openJournalDatabase } from '@/storage/openJournalDatabase';
 import { hashPassword } from '@/storage/passwordHash';
 import { savePasswordRecord, setBiometricLock } from '@/storage/securityRepository';
 import type { BiometricStatus } from '@/types/biometrics';
@@ -39,13 +38,7 @@ export async function prepareProtectedDevice({
     ...options,
     account: { ...options.account, password },
   });
-  const { dependencies, journalId } = device;
-
-  async function accessDatabase<Result>(operation: (database: JournalDatabase) => Promise<Result>) {
-    const connection = await dependencies.openDatabase(getDatabaseFileName(journalId));
-    const database = await openJournalDatabase(connection);
-    return operation(database).finally(() => database.closeConnection());
-  }
+  const { dependencies, journalId, accessDatabase } = device;
 
   await device.runTransaction(async (transaction) => {
     await setBiometricLock(transaction, hasLock);

@@ -1,8 +1,8 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 
-import { openJournalDatabase } from '@/storage/openJournalDatabase';
-import { insertJournalContents, type JournalContents } from '@dev/insertJournalContents';
+import type { SqlConnection } from '@/types/database';
+import { seedDatabase, type JournalContents } from '@dev/insertJournalContents';
 
 import { openNodeDatabase } from './openNodeDatabase';
 import { openTestDatabase } from './openTestDatabase';
@@ -26,12 +26,12 @@ export async function openFaultyDatabase(contents: Partial<JournalContents>) {
     return write();
   }
 
-  const database = await openJournalDatabase({
+  const faultyConnection: SqlConnection = {
     ...connection,
     execAsync: (sql) => runWrite(sql, () => connection.execAsync(sql)),
     runAsync: (sql, parameters) => runWrite(sql, () => connection.runAsync(sql, parameters)),
-  });
-  await database.runTransaction((transaction) => insertJournalContents(transaction, contents));
+  };
+  const database = await seedDatabase(faultyConnection, contents);
   writeCount = 0;
 
   return {

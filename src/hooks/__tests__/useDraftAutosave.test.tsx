@@ -4,8 +4,8 @@ import type { PropsWithChildren } from 'react';
 import { DatabaseContext } from '@/contexts/DatabaseContext';
 import { getDraft, NEW_OWNER_ID } from '@/storage/draftRepository';
 import { setAppState } from '@tests/support/deviceState';
-import { failTableWrites } from '@tests/support/failTableWrites';
 import { findFilesContaining } from '@tests/support/encryptedDatabase';
+import { failTableWrites } from '@tests/support/failTableWrites';
 import { openFaultyDatabase } from '@tests/support/openFaultyDatabase';
 
 import { useDraftAutosave } from '../useDraftAutosave';

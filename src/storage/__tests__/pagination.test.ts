@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 
 import { buildDream } from '@dev/factories';
-import { insertJournalContents } from '@dev/insertJournalContents';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase } from '@tests/support/openTestDatabase';
 
 import { listDreams } from '../dreamRepository';
 import type { Transaction } from '../JournalDatabase';
@@ -23,26 +22,21 @@ it('returns the same rows in the same order for any page size, even when sort ke
 
   await fc.assert(
     fc.asyncProperty(dreamDates, fc.integer({ min: 1, max: 5 }), async (dates, pageSize) => {
-      const database = await openTestDatabase();
-      await database.runTransaction(async (transaction) => {
-        await insertJournalContents(transaction, {
-          dreams: dates.map((dreamDate) => buildDream({ dreamDate })),
-        });
-
-        expect(await listDreamIds(transaction, pageSize)).toEqual(
-          await listDreamIds(transaction, 100),
-        );
+      const database = await openSeededDatabase({
+        dreams: dates.map((dreamDate) => buildDream({ dreamDate })),
       });
+
+      const readIds = (size: number) =>
+        database.runTransaction((transaction) => listDreamIds(transaction, size));
+
+      expect(await readIds(pageSize)).toEqual(await readIds(100));
     }),
     { numRuns: 25 },
   );
 });
 
 it('returns no cursor when the last page is exactly full', async () => {
-  const database = await openTestDatabase();
-  await database.runTransaction((transaction) =>
-    insertJournalContents(transaction, { dreams: [buildDream(), buildDream()] }),
-  );
+  const database = await openSeededDatabase({ dreams: [buildDream(), buildDream()] });
 
   const page = await database.runTransaction((transaction) =>
     listDreams(transaction, { cursor: null, pageSize: 2 }),
