@@ -8,7 +8,7 @@ import type { SearchFilter } from '@/features/search/JournalSearch';
 import { ResultList } from '@/features/search/ResultList';
 import { SearchInput } from '@/features/search/SearchInput';
 import { useChangeCountQuery } from '@/features/search/useChangeCountQuery';
-import { useDebouncedValue } from '@/features/search/useDebouncedValue';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import { spacing } from '@/theme';

@@ -16,10 +16,15 @@ import { useCreateMemoryItem } from '../useCreateMemoryItem';
 
 interface SuggestionCardProps {
   candidate: NewMemoryItem;
+  isInteractive: boolean;
   onDismiss: () => void;
 }
 
-export function SuggestionCard({ candidate, onDismiss }: SuggestionCardProps): ReactNode {
+export function SuggestionCard({
+  candidate,
+  isInteractive,
+  onDismiss,
+}: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { showDialog } = useDialogs();
@@ -42,7 +47,13 @@ export function SuggestionCard({ candidate, onDismiss }: SuggestionCardProps): R
   });
 
   return (
-    <Card style={[styles.card, savedItem && { borderColor: colors.accent }]}>
+    <Card
+      style={[
+        styles.card,
+        savedItem && { borderColor: colors.accent },
+        !isInteractive && styles.inert,
+      ]}
+    >
       <View style={styles.row}>
         <Icon name={KIND_ICONS[kind]} size={16} color="accent" />
         <ThemedText variant="label" color="accent" style={styles.label}>
@@ -91,6 +102,7 @@ export function SuggestionCard({ candidate, onDismiss }: SuggestionCardProps): R
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs },
+  inert: { pointerEvents: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
   footer: { marginTop: spacing.md },
   label: { flexShrink: 1 },

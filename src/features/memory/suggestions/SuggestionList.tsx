@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, LoadingState, ThemedText } from '@/components';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useTranslation } from '@/i18n';
 import type { NewMemoryItem } from '@/queries/memoryItems';
 import { hasErrorCode } from '@/services/ApiError';
@@ -10,10 +11,15 @@ import { getErrorMessage } from '@/services/getErrorMessage';
 import { SuggestionCard } from './SuggestionCard';
 import { useSuggestionsRequest } from './useSuggestionsRequest';
 
+const DOUBLE_TAP_WINDOW_MS = 500;
+
 export function SuggestionList({ conversationId }: { conversationId: string }): ReactNode {
   const { t } = useTranslation();
   const { candidates, error, retryRequest } = useSuggestionsRequest(conversationId);
   const [dismissedCandidates, setDismissedCandidates] = useState<NewMemoryItem[]>([]);
+  // A dismissal moves the next card up, where the second half of a double tap would hit it.
+  const isInteractive =
+    useDebouncedValue(dismissedCandidates, DOUBLE_TAP_WINDOW_MS) === dismissedCandidates;
 
   if (hasErrorCode(error, 'fair_use_limit_reached')) {
     return <EmptyState illustration="moon" message={t('memory.suggestions.limitReached')} />;
@@ -52,6 +58,7 @@ export function SuggestionList({ conversationId }: { conversationId: string }): 
         <SuggestionCard
           key={`${candidate.kind}:${candidate.text}`}
           candidate={candidate}
+          isInteractive={isInteractive}
           onDismiss={() => setDismissedCandidates((dismissed) => [...dismissed, candidate])}
         />
       ))}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiClient } from '@/services/ApiClient';
 import { ApiError } from '@/services/ApiError';
@@ -56,6 +56,43 @@ it('removes a dismissed candidate', async () => {
   await pressButton(`Dismiss: ${QUESTION}`);
 
   expect(screen.queryByText(QUESTION)).toBeNull();
+});
+
+describe('after a dismissal has moved the next candidate up', () => {
+  function dismissFirstCandidate() {
+    fireEvent.press(screen.getAllByRole('button', { name: /^Dismiss: / })[0]!);
+  }
+
+  beforeEach(async () => {
+    await renderSuggestions();
+    await screen.findByText(QUESTION);
+    dismissFirstCandidate();
+  });
+
+  it('ignores the second half of a double tap', () => {
+    dismissFirstCandidate();
+
+    expect(screen.getAllByRole('button', { name: /^Accept: / })).toHaveLength(2);
+  });
+
+  it('accepts a later tap', async () => {
+    await waitFor(() => {
+      dismissFirstCandidate();
+
+      expect(screen.getAllByRole('button', { name: /^Accept: / }).length).toBe(1);
+    });
+  });
+});
+
+it('stores one item after a double tap on Accept', async () => {
+  const { listStoredItems } = await renderSuggestions();
+  const acceptButton = await screen.findByRole('button', { name: `Accept: ${QUESTION}` });
+
+  fireEvent.press(acceptButton);
+  fireEvent.press(acceptButton);
+
+  await screen.findByText('Remembered');
+  expect(await listStoredItems()).toHaveLength(1);
 });
 
 it('labels each candidate as AI text', async () => {
