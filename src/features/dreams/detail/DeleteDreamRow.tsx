@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ActionRow, RowGroup } from '@/components';
 import { useSourceDeletion } from '@/features/memory/useSourceDeletion';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 import { deleteDream } from '@/storage/dreamRepository';
 
@@ -11,7 +12,7 @@ export function DeleteDreamRow({ dreamId }: { dreamId: string }): ReactNode {
   const navigation = useNavigation();
   const requestDeletion = useSourceDeletion();
 
-  async function handlePress(): Promise<void> {
+  const deleteAndClose = useSingleFlight(async () => {
     const isDeleted = await requestDeletion({
       sourceId: dreamId,
       title: t('dreams.deletion.title'),
@@ -21,7 +22,7 @@ export function DeleteDreamRow({ dreamId }: { dreamId: string }): ReactNode {
     if (isDeleted && navigation.isFocused()) {
       navigation.goBack();
     }
-  }
+  });
 
   return (
     <RowGroup>
@@ -29,7 +30,7 @@ export function DeleteDreamRow({ dreamId }: { dreamId: string }): ReactNode {
         icon="trash-2"
         label={t('dreams.deletion.action')}
         isDestructive
-        onPress={handlePress}
+        onPress={deleteAndClose}
       />
     </RowGroup>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listMemoryItems } from '@/storage/memoryItemRepository';
 import { buildConversation, buildDream, buildMessage } from '@dev/factories';
@@ -27,6 +27,17 @@ it('deletes the dream and returns to the list', async () => {
 
   expect(await screen.findByText('Record your first dream.')).toBeOnTheScreen();
   expect(await listStoredDreams(app)).toEqual([]);
+});
+
+it('asks once after a double tap on Delete dream', async () => {
+  await renderDreamDetail();
+  const deleteButton = await screen.findByRole('button', { name: 'Delete dream' });
+
+  fireEvent.press(deleteButton);
+  fireEvent.press(deleteButton);
+  await pressButton('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
 it('creates a memory item whose source is the dream', async () => {
