@@ -38,16 +38,19 @@ export function useMemoryEditor({ item, draftBody, onSaved }: MemoryEditorOption
   const { control, formState, handleSubmit, reset, subscribe } = useForm<MemoryItemValues>({
     defaultValues: draftBody === '' ? storedValues : parseDraft(draftBody),
   });
+  // Stays true while the screen closes, so that a second tap cannot store a duplicate.
+  const isSaving = formState.isSubmitting || isSaved;
 
-  useEffect(
-    () =>
-      subscribe({
+  useEffect(() => {
+    // Autocorrect can change the text while the screen closes, which must not start a new draft.
+    if (!isSaving) {
+      return subscribe({
         formState: { values: true },
         callback: ({ values }) =>
           scheduleSave(values.text === storedValues.text ? '' : serializeDraft(values)),
-      }),
-    [scheduleSave, storedValues.text, subscribe],
-  );
+      });
+    }
+  }, [isSaving, scheduleSave, storedValues.text, subscribe]);
 
   async function storeValues({ kind, text }: MemoryItemValues): Promise<boolean> {
     if (!item) {
@@ -87,8 +90,7 @@ export function useMemoryEditor({ item, draftBody, onSaved }: MemoryEditorOption
 
   return {
     control,
-    // Stays true while the screen slides away, so that a second tap cannot store a duplicate.
-    isSaving: formState.isSubmitting || isSaved,
+    isSaving,
     hasRestoredDraft,
     saveItem: useSingleFlight(handleSubmit(submitValues)),
     discardDraft,

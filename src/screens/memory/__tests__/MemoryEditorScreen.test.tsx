@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 
 import { buildMemoryItem } from '@dev/factories';
 import { setNetworkConnected } from '@tests/support/deviceState';
@@ -89,6 +90,21 @@ it('starts empty after an item was saved', async () => {
   await pressButton('Add');
 
   expect(await screen.findByLabelText(MEMORY_TEXT_LABEL)).toHaveDisplayValue('');
+});
+
+it('starts no draft when autocorrect changes the text after Save', async () => {
+  const { readJournal } = await renderReflection();
+  await pressButton('Add');
+  const input = await screen.findByLabelText(MEMORY_TEXT_LABEL);
+  // The haptic follows the write, while the editor is still mounted.
+  jest
+    .mocked(notificationAsync)
+    .mockImplementationOnce(async () => fireEvent.changeText(input, 'Rest'));
+
+  await saveText('Restt');
+
+  await waitFor(() => expect(input).not.toBeOnTheScreen());
+  expect((await readJournal()).drafts).toEqual([]);
 });
 
 it('does not restore a discarded draft', async () => {
