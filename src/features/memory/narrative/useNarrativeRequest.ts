@@ -35,7 +35,10 @@ export function useNarrativeRequest(): NarrativeRequest {
 
   function showRequestError(error: Error): void {
     if (hasErrorCode(error, 'narrative_limit_reached')) {
-      navigation.navigate('Paywall', { reason: 'narrative' });
+      // Otherwise Reflection shows the next available date when the user returns to it.
+      if (navigation.isFocused()) {
+        navigation.navigate('Paywall', { reason: 'narrative' });
+      }
     } else if (hasErrorCode(error, 'fair_use_limit_reached')) {
       showErrorMessage(t('memory.narrative.limitReached'));
     } else {

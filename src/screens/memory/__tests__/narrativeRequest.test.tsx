@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiClient } from '@/services/ApiClient';
 import { ApiError } from '@/services/ApiError';
@@ -132,6 +132,23 @@ it("opens the Paywall when the week's narrative was used on another phone", asyn
   await pressButton('Write it with AI');
 
   expect(await screen.findByRole('heading', { name: PAYWALL_TITLE })).toBeOnTheScreen();
+});
+
+it('opens no Paywall once the user has left Reflection', async () => {
+  await renderReflection([THEME]);
+  let rejectRequest = () => {};
+  const requestSpy = jest.spyOn(ApiClient.prototype, 'requestNarrative').mockReturnValueOnce(
+    new Promise((_resolve, reject) => {
+      rejectRequest = () => reject(new ApiError('narrative_limit_reached', { status: 402 }));
+    }),
+  );
+  await pressButton('Write it with AI');
+  await waitFor(() => expect(requestSpy).toHaveBeenCalled());
+  await pressButton('Add');
+
+  await act(async () => rejectRequest());
+
+  expect(screen.queryByRole('heading', { name: PAYWALL_TITLE })).not.toBeOnTheScreen();
 });
 
 it('needs a connection', async () => {
