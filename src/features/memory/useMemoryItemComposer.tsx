@@ -1,6 +1,6 @@
-import { useDialogs, useToasts } from '@/components';
+import { useDialogs } from '@/components';
 import { useDatabase } from '@/contexts/DatabaseContext';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useTranslation } from '@/i18n';
 import { useUpdateUserSettingsMutation } from '@/queries/userSettings';
 import { getUserSettings } from '@/storage/userRepository';
@@ -8,14 +8,15 @@ import type { MemoryItem } from '@/types/entities';
 
 import { MemoryItemSheet } from './editor/MemoryItemSheet';
 
-type MemorySource = Pick<MemoryItem, 'text' | 'sourceType' | 'sourceId'>;
+interface MemorySource extends Pick<MemoryItem, 'text' | 'sourceType' | 'sourceId'> {
+  isAiGenerated?: boolean;
+}
 
 /** The Remember flow. While memory is off, it first asks to turn memory on. */
 export function useMemoryItemComposer(): (source: MemorySource) => Promise<void> {
   const { t } = useTranslation();
   const database = useDatabase();
   const { showDialog, requestConfirmation } = useDialogs();
-  const { showError } = useToasts();
   const { mutateAsync: updateSettings } = useUpdateUserSettingsMutation();
 
   async function ensureMemoryEnabled(): Promise<boolean> {
@@ -35,18 +36,14 @@ export function useMemoryItemComposer(): (source: MemorySource) => Promise<void>
     return isConfirmed;
   }
 
-  return useSingleFlight(async ({ text, sourceType, sourceId }: MemorySource) => {
-    try {
-      if (await ensureMemoryEnabled()) {
-        await showDialog((close) => (
-          <MemoryItemSheet
-            item={{ text, sourceType, sourceId, kind: 'theme', isAiGenerated: false }}
-            onClose={() => close()}
-          />
-        ));
-      }
-    } catch (error) {
-      showError(error);
+  return useGuardedAction(async ({ isAiGenerated = false, ...source }: MemorySource) => {
+    if (await ensureMemoryEnabled()) {
+      await showDialog((close) => (
+        <MemoryItemSheet
+          item={{ ...source, kind: 'theme', isAiGenerated }}
+          onClose={() => close()}
+        />
+      ));
     }
   });
 }

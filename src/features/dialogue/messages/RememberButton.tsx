@@ -19,6 +19,7 @@ export function RememberButton({ message }: { message: Message }): ReactNode {
           text: message.body,
           sourceType: 'conversation',
           sourceId: message.conversationId,
+          isAiGenerated: message.role === 'persona',
         })
       }
     />

@@ -39,6 +39,21 @@ it('stores the edited text with the chosen kind and its source', async () => {
   ]);
 });
 
+it.each([
+  ['user', false],
+  ['persona', true],
+] as const)('stores a %s message with isAiGenerated %s', async (role, isAiGenerated) => {
+  const { runTransaction } = await renderConversation({ messages: [{ role }] });
+
+  await pressButton('Remember');
+  await pressButton('Save');
+
+  await screen.findByText(SAVED_MESSAGE);
+  expect((await runTransaction(readJournalContents)).memoryItems).toMatchObject([
+    { isAiGenerated },
+  ]);
+});
+
 it('confirms with a haptic', async () => {
   await openComposer();
 
