@@ -6,8 +6,8 @@ import { useToasts } from '@/components';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useIsLocked } from '@/features/lock/LockContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { usePermissionExplanation } from '@/hooks/usePermissionExplanation';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 import type { SpeechSession } from '@/types/speechRecognizer';
 
@@ -30,7 +30,7 @@ interface Dictation {
 export function useDictation({ value, onChangeText, disabled }: DictationTarget): Dictation {
   const { t, locale } = useTranslation();
   const { speechRecognizer } = useDependencies();
-  const { showError, showErrorMessage } = useToasts();
+  const { showErrorMessage } = useToasts();
   const explainPermission = usePermissionExplanation('dictation');
   const isFocused = useIsFocused();
   const isLocked = useIsLocked();
@@ -104,7 +104,7 @@ export function useDictation({ value, onChangeText, disabled }: DictationTarget)
   return {
     isSupported: Boolean(languageQuery.data),
     isRecording,
-    startRecording: useSingleFlight(() => requestRecording().catch(showError)),
+    startRecording: useGuardedAction(requestRecording),
     stopRecording: () => sessionRef.current?.stop(),
   };
 }

@@ -1,7 +1,7 @@
-import { DateTimeDialog, useDialogs, useToasts } from '@/components';
+import { DateTimeDialog, useDialogs } from '@/components';
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { usePermissionExplanation } from '@/hooks/usePermissionExplanation';
-import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useTranslation } from '@/i18n';
 import { useUpdateUserSettingsMutation, useUserSettingsQuery } from '@/queries/userSettings';
 
@@ -22,12 +22,13 @@ export function useReminderSettings(): ReminderSettings {
   const { t } = useTranslation();
   const { reminderScheduler } = useDependencies();
   const { showDialog } = useDialogs();
-  const { showError } = useToasts();
   const explainPermission = usePermissionExplanation('reminders');
   const reminderTime = useUserSettingsQuery().data?.reminderTime;
   const { mutateAsync: updateSettings } = useUpdateUserSettingsMutation();
   const permissionQuery = useNotificationPermissionQuery();
-  const runAction = useSingleFlight((action: () => Promise<unknown>) => action().catch(showError));
+  const runAction = useGuardedAction(async (action: () => Promise<unknown>) => {
+    await action();
+  });
 
   async function requestPermission(): Promise<boolean> {
     const isGranted = await reminderScheduler.requestPermission();
