@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, PagedList, TabScreen } from '@/components';
+import { EmptyState, PagedList, TabScreen } from '@/components';
 import type { ButtonAction } from '@/components/controls/Button';
 import { RecurringWordsCard } from '@/features/associationTest/history/RecurringWordsCard';
 import { SessionCard } from '@/features/associationTest/history/SessionCard';
+import { SearchButton } from '@/features/search/SearchButton';
 import { useTranslation } from '@/i18n';
 import { useSessionSummariesQuery, useUnfinishedSessionQuery } from '@/queries/associationSessions';
 
@@ -30,13 +31,7 @@ export function AssociationHistoryScreen(): ReactNode {
       title={t('common.tabs.AssociationHistory')}
       subtitle={t('associationTest.history.subtitle')}
       tint="anima"
-      actions={
-        <IconButton
-          icon="search"
-          accessibilityLabel={t('common.search')}
-          onPress={() => navigation.navigate('Search')}
-        />
-      }
+      actions={<SearchButton />}
       primaryAction={query.data?.length ? startAction : undefined}
     >
       <PagedList

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, PagedList, TabScreen } from '@/components';
+import { EmptyState, PagedList, TabScreen } from '@/components';
 import type { ButtonAction } from '@/components/controls/Button';
 import { ConversationCard } from '@/features/dialogue/ConversationCard';
+import { SearchButton } from '@/features/search/SearchButton';
 import { useTranslation } from '@/i18n';
 import { useConversationsQuery } from '@/queries/conversations';
 
@@ -22,13 +23,7 @@ export function DialogueListScreen(): ReactNode {
       title={t('common.tabs.DialogueList')}
       subtitle={t('dialogue.list.subtitle')}
       tint="shadow"
-      actions={
-        <IconButton
-          icon="search"
-          accessibilityLabel={t('common.search')}
-          onPress={() => navigation.navigate('Search')}
-        />
-      }
+      actions={<SearchButton />}
       primaryAction={query.data?.length ? newAction : undefined}
     >
       <PagedList

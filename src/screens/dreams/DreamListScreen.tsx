@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState, IconButton, TabScreen } from '@/components';
 import { DreamList } from '@/features/dreams/list/DreamList';
+import { SearchButton } from '@/features/search/SearchButton';
 import { useTranslation } from '@/i18n';
 import { useDreamsQuery } from '@/queries/dreams';
 
@@ -28,11 +29,7 @@ export function DreamListScreen(): ReactNode {
             accessibilityLabel={t('patterns.title')}
             onPress={() => navigation.navigate('Patterns')}
           />
-          <IconButton
-            icon="search"
-            accessibilityLabel={t('common.search')}
-            onPress={() => navigation.navigate('Search')}
-          />
+          <SearchButton />
         </>
       }
     >

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, IconButton, QueryBoundary, ScrollContent, TabScreen } from '@/components';
+import { EmptyState, QueryBoundary, ScrollContent, TabScreen } from '@/components';
 import { MemorySections } from '@/features/memory/list/MemorySections';
 import { useMemoryOverviewQuery } from '@/features/memory/list/useMemoryOverviewQuery';
 import { MemoryToggle } from '@/features/memory/MemoryToggle';
+import { SearchButton } from '@/features/search/SearchButton';
 import { useTranslation } from '@/i18n';
 import { useUserSettingsQuery } from '@/queries/userSettings';
 
@@ -26,13 +27,7 @@ export function ReflectionScreen(): ReactNode {
       title={t('common.tabs.Reflection')}
       subtitle={t('memory.subtitle')}
       tint="wise"
-      actions={
-        <IconButton
-          icon="search"
-          accessibilityLabel={t('common.search')}
-          onPress={() => navigation.navigate('Search')}
-        />
-      }
+      actions={<SearchButton />}
       primaryAction={overviewQuery.data?.hasContent ? addAction : undefined}
     >
       <QueryBoundary query={settingsQuery}>
