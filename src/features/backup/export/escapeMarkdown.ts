@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@/utils/normalizeText';
+
 const INLINE_SYNTAX = /[\\`*_~[\]<>|&#$]/g;
 const BULLET_OR_UNDERLINE = /^[-+=]/gm;
 const LIST_NUMBER = /^(\d+)([.)])/gm;
@@ -20,7 +22,7 @@ export function escapeText(text: string): string {
 
 /** `escapeText` for a heading or a list item, which cannot span lines. */
 export function escapeLine(text: string): string {
-  return escapeText(text.replace(/\s+/g, ' ').trim());
+  return escapeText(collapseWhitespace(text));
 }
 
 /** Keeps the emphasis and lists of the AI's Markdown, but nothing that a viewer would fetch. */

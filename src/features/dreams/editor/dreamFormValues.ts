@@ -2,9 +2,9 @@ import { z } from 'zod/v3';
 
 import type { DreamContent } from '@/storage/saveDreamContent';
 import type { CalendarDate } from '@/types/entities';
+import { collapseWhitespace } from '@/utils/normalizeText';
 
 import { DEFAULT_MOOD, MOODS } from '../moods';
-import { collapseWhitespace } from '../tags/tagNames';
 
 // The shape only. A draft may exceed any limit, because its text is never cut.
 const formValuesSchema = z.object({

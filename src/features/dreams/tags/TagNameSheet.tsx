@@ -4,9 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Button, FormField, Sheet, useToasts } from '@/components';
 import { useTranslation } from '@/i18n';
 import type { Tag } from '@/navigation/routes/dreams';
+import { collapseWhitespace } from '@/utils/normalizeText';
 
 import { getLengthError, MAX_TAG_LENGTH } from '../dreamLimits';
-import { collapseWhitespace } from './tagNames';
 import { TagSuggestions } from './TagSuggestions';
 
 interface TagNameSheetProps {

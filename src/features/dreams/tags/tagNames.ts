@@ -4,10 +4,6 @@ import { normalizeText } from '@/utils/normalizeText';
 
 export const TAG_KINDS: Tag['kind'][] = ['images', 'themes'];
 
-export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
-
 export function isSameName(firstName: string, secondName: string): boolean {
   return normalizeText(firstName) === normalizeText(secondName);
 }
