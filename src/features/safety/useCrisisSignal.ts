@@ -11,7 +11,7 @@ const SIGNAL_DURATION_HOURS = 24;
 
 interface CrisisSignal {
   /** True for 24 hours after a phrase match or a safety flag. */
-  hasCrisisSignalToday: boolean;
+  hasRecentCrisisSignal: boolean;
   /** Opens the crisis sheet and records the time. It also works after the caller has unmounted. */
   reportCrisisSignal(): void;
 }
@@ -25,7 +25,7 @@ export function useCrisisSignal(): CrisisSignal {
   const expiresAt = signalAt ? addHours(signalAt, SIGNAL_DURATION_HOURS) : null;
   const now = useDeadlineClock([expiresAt]);
   return {
-    hasCrisisSignalToday: expiresAt !== null && now < expiresAt,
+    hasRecentCrisisSignal: expiresAt !== null && now < expiresAt,
     reportCrisisSignal() {
       openCrisisSheet();
       update.mutate({ lastCrisisSignalAt: getCurrentInstant() });

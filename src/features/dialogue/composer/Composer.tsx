@@ -50,7 +50,7 @@ export function Composer({ ref, conversation, initialText, sender }: ComposerPro
       <ComposerStatus
         conversation={conversation}
         length={countCodePoints(body)}
-        hasCrisisSignal={sender.hasCrisisSignalToday}
+        hasCrisisSignal={sender.hasRecentCrisisSignal}
       />
       <View
         style={[

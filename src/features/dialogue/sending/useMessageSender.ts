@@ -29,7 +29,7 @@ import { useConversationEnd } from '../useConversationEnd';
 import { useReplyRequest } from './useReplyRequest';
 
 export interface MessageSender {
-  hasCrisisSignalToday: boolean;
+  hasRecentCrisisSignal: boolean;
   /** Calls `clearDraft` only for a stop command, or once `body` is stored as a message. */
   sendMessage(body: string, clearDraft: () => void): void;
   retryMessage(message: Message): void;
@@ -43,7 +43,7 @@ export function useMessageSender(
   const { t, locale } = useTranslation();
   const { crypto } = useDependencies();
   const { showError, showErrorMessage } = useToasts();
-  const { hasCrisisSignalToday, reportCrisisSignal } = useCrisisSignal();
+  const { hasRecentCrisisSignal, reportCrisisSignal } = useCrisisSignal();
   const { mutateAsync: flagMessage } = useFlagMessageMutation();
   const navigation = useNavigation();
   const database = useDatabase();
@@ -61,7 +61,7 @@ export function useMessageSender(
       return;
     }
     const reason = getPaywallReason(restriction, countCodePoints(message.body), premiumLimits);
-    if (reason && !hasCrisisSignalToday && navigation.isFocused()) {
+    if (reason && !hasRecentCrisisSignal && navigation.isFocused()) {
       navigation.navigate('Paywall', { reason });
     } else {
       showErrorMessage(t('dialogue.composer.notSent'));
@@ -133,7 +133,7 @@ export function useMessageSender(
   }
 
   return {
-    hasCrisisSignalToday,
+    hasRecentCrisisSignal,
     sendMessage: (body, clearDraft) => runAction(() => sendMessage(body, clearDraft)),
     retryMessage: (message) => runAction(() => retryMessage(message)),
   };

@@ -33,12 +33,12 @@ function DreamForm({
   ...options
 }: DreamEditorProps & DreamFormOptions): ReactNode {
   const { t } = useTranslation();
-  const { form, isDraftRestored, isSaving, saveDream, discardDraft } = useDreamForm(options);
+  const { form, hasRestoredDraft, isSaving, saveDream, discardDraft } = useDreamForm(options);
   return (
     <ScrollContent
       footer={<Button label={t('dreams.editor.save')} isLoading={isSaving} onPress={saveDream} />}
     >
-      {isDraftRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
+      {hasRestoredDraft && <RestoredDraftNotice onDiscard={discardDraft} />}
       <NarrativeField control={form.control} autoFocus={!shouldAddAssociation} />
       <FormField
         control={form.control}

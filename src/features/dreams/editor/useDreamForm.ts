@@ -30,7 +30,7 @@ export interface DreamFormOptions {
 
 interface DreamFormState {
   form: UseFormReturn<DreamFormValues>;
-  isDraftRestored: boolean;
+  hasRestoredDraft: boolean;
   isSaving: boolean;
   saveDream(): Promise<void>;
   discardDraft(): void;
@@ -112,7 +112,7 @@ export function useDreamForm({
 
   return {
     form,
-    isDraftRestored: draftValues !== null,
+    hasRestoredDraft: draftValues !== null,
     isSaving,
     saveDream: form.handleSubmit(submitValues),
     discardDraft,

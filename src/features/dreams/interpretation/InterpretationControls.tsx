@@ -18,7 +18,7 @@ export function InterpretationControls({ dream }: { dream: Dream }): ReactNode {
   const { t } = localization;
   const plan = usePlan();
   const { data: settings } = useUserSettingsQuery();
-  const { hasCrisisSignalToday } = useCrisisSignal();
+  const { hasRecentCrisisSignal } = useCrisisSignal();
   const { isPending, interpretDream, retrySave } = useInterpretation(dream);
   const quotaText = describeQuota(plan, localization);
   const isInterpreted = dream.interpretation !== null;
@@ -34,7 +34,7 @@ export function InterpretationControls({ dream }: { dream: Dream }): ReactNode {
       </Notice>
     );
   }
-  if (hasCrisisSignalToday && plan.remainingInterpretationCount === 0) {
+  if (hasRecentCrisisSignal && plan.remainingInterpretationCount === 0) {
     return <Notice message={quotaText}>{!dream.safetyFlag && <CrisisLink />}</Notice>;
   }
   return (

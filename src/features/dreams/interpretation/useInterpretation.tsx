@@ -23,11 +23,11 @@ export function useInterpretation(dream: Dream): Interpretation {
   const { showError, showErrorMessage } = useToasts();
   const requestAiAccess = useAiAccess();
   const { remainingInterpretationCount } = usePlan();
-  const { hasCrisisSignalToday } = useCrisisSignal();
+  const { hasRecentCrisisSignal } = useCrisisSignal();
   const { sendRequest, ...requestState } = useInterpretationRequest(dream, handleError);
 
   function handleLimitReached(): void {
-    if (navigation.isFocused() && !hasCrisisSignalToday) {
+    if (navigation.isFocused() && !hasRecentCrisisSignal) {
       navigation.navigate('Paywall', { reason: 'interpretationLimit' });
     } else {
       showErrorMessage(t('dreams.interpretation.limitReached'));
