@@ -10,12 +10,12 @@ import { useDreamsByIdsQuery } from '@/queries/dreams';
 import type { TaggedDream } from '@/storage/loadTaggedDreams';
 import { spacing, useTheme } from '@/theme';
 
-import { DreamList } from '../list/DreamList';
 import { AssociationTimeline } from './AssociationTimeline';
 import { buildTagHistory } from './buildTagHistory';
 import { getTagColor } from './getTagColor';
 import { RelatedTags } from './RelatedTags';
 import { YearChart } from './YearChart';
+import { DreamList } from '../list/DreamList';
 
 interface TagHistoryListProps {
   dreams: TaggedDream[];
