@@ -1,8 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { getDatabaseFileName } from '@/storage/databaseFiles';
 import type { JournalDatabase, Transaction } from '@/storage/JournalDatabase';
-import { getDatabaseFileName, openJournalDatabase } from '@/storage/openJournalDatabase';
+import { openJournalDatabase } from '@/storage/openJournalDatabase';
 import { PREFERENCES_KEY } from '@/storage/preferenceStorage';
 import { SESSION_TOKEN_KEY } from '@/storage/secureStoreKeys';
 import type { Preferences } from '@/types/preferences';

@@ -1,4 +1,4 @@
-import { getDatabaseFileName } from '@/storage/openJournalDatabase';
+import { getDatabaseFileName } from '@/storage/databaseFiles';
 import type { SqlConnection } from '@/types/database';
 import type { AppDependencies } from '@/types/dependencies';
 

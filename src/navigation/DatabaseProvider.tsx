@@ -6,8 +6,9 @@ import { createQueryClient } from '@/contexts/createQueryClient';
 import { DatabaseContext, type ActiveDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSession } from '@/contexts/SessionContext';
+import { loadActiveFileName, switchToNewFile } from '@/storage/databaseFiles';
 import { deleteJournalData } from '@/storage/deleteJournalData';
-import { getDatabaseFileName, openJournalDatabase } from '@/storage/openJournalDatabase';
+import { openJournalDatabase } from '@/storage/openJournalDatabase';
 
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
@@ -30,9 +31,14 @@ export function DatabaseProvider({ journalId, children }: DatabaseProviderProps)
     setOpenCount((count) => count + 1);
   }
 
+  async function startNewJournal(): Promise<void> {
+    await switchToNewFile(dependencies.preferenceStore, journalId);
+    reopenDatabase();
+  }
+
   useEffect(() => {
-    const opening = dependencies
-      .openDatabase(getDatabaseFileName(journalId))
+    const opening = loadActiveFileName(dependencies.preferenceStore, journalId)
+      .then(dependencies.openDatabase)
       .then(openJournalDatabase);
 
     async function eraseJournal({ shouldSignOut }: { shouldSignOut: boolean }): Promise<void> {
@@ -69,7 +75,13 @@ export function DatabaseProvider({ journalId, children }: DatabaseProviderProps)
     );
   }
   if (state.status === 'failed') {
-    return <DatabaseErrorScreen error={state.error} onRetry={reopenDatabase} />;
+    return (
+      <DatabaseErrorScreen
+        error={state.error}
+        onRetry={reopenDatabase}
+        onStartNewJournal={startNewJournal}
+      />
+    );
   }
   return (
     <Screen hasStars>

@@ -1,4 +1,5 @@
 import type { Translate, TranslationKey } from '@/i18n';
+import { isDiskFullError } from '@/storage/errors';
 
 import { ApiError, type ApiErrorCode } from './ApiError';
 
@@ -11,12 +12,10 @@ const MESSAGE_KEYS: Partial<Record<ApiErrorCode, TranslationKey>> = {
   unauthorized: 'errors.unauthorized',
 };
 
-const SQLITE_FULL_MESSAGE = 'database or disk is full';
-
 /** Maps any thrown error to text for the user. A feature handles its own codes first. */
 export function getErrorMessage(error: unknown, t: Translate): string {
   if (!(error instanceof ApiError)) {
-    return t(String(error).includes(SQLITE_FULL_MESSAGE) ? 'errors.diskFull' : 'errors.unexpected');
+    return t(isDiskFullError(error) ? 'errors.diskFull' : 'errors.unexpected');
   }
   if (error.details.status === 429) {
     const seconds = error.details.retryAfterSeconds ?? 60;

@@ -1,8 +1,8 @@
 import type { AppDependencies } from '@/types/dependencies';
 
+import { deleteDatabaseFiles } from './databaseFiles';
 import { clearFailedAttempts } from './failedAttempts';
 import { removeKeyCopies } from './keyCopies';
-import { getDatabaseFileName } from './openJournalDatabase';
 
 /** Removes everything on the phone that belongs to one journal. Its database must be closed. */
 export async function deleteJournalData(
@@ -11,6 +11,6 @@ export async function deleteJournalData(
 ): Promise<void> {
   await dependencies.fileSharing.deleteTemporaryFiles();
   await removeKeyCopies(dependencies, journalId);
-  await dependencies.deleteDatabase(getDatabaseFileName(journalId));
+  await deleteDatabaseFiles(dependencies, journalId);
   await clearFailedAttempts(dependencies.secureStore, journalId);
 }

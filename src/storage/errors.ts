@@ -16,3 +16,15 @@ export class NewerSchemaError extends Error {
     super(`user_version ${userVersion} is newer than the supported version ${supportedVersion}.`);
   }
 }
+
+// expo-sqlite gives every SQLite error the same code, so only the message tells them apart.
+
+export function isDiskFullError(error: unknown): boolean {
+  return String(error).includes('database or disk is full');
+}
+
+export function isDamagedFileError(error: unknown): boolean {
+  return /file is not a database|disk image is malformed|malformed database schema/.test(
+    String(error),
+  );
+}

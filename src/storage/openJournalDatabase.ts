@@ -14,10 +14,6 @@ const CONNECTION_PRAGMAS = `
   PRAGMA temp_store = MEMORY;
 `;
 
-export function getDatabaseFileName(journalId: string): string {
-  return `${journalId}.db`;
-}
-
 /** Configures and migrates `connection`. On failure it is closed, and the file is kept. */
 export async function openJournalDatabase(connection: SqlConnection): Promise<JournalDatabase> {
   const database = new JournalDatabase(connection, lockedCodec);

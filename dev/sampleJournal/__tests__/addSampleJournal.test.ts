@@ -1,5 +1,6 @@
+import { getDatabaseFileName } from '@/storage/databaseFiles';
 import { listDreams } from '@/storage/dreamRepository';
-import { getDatabaseFileName, openJournalDatabase } from '@/storage/openJournalDatabase';
+import { openJournalDatabase } from '@/storage/openJournalDatabase';
 import type { AppDependencies } from '@/types/dependencies';
 import { createTestDependencies } from '@tests/support/createTestDependencies';
 import { nodeCrypto } from '@tests/support/nodeCrypto';
