@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSession } from '@/contexts/SessionContext';
-import type { Account } from '@/types/api';
+import type { Account, ApiSchemas, Locale } from '@/types/api';
 import type { Purchase } from '@/types/billing';
 
 /** Fetches the account's entitlement and usage. On failure the stored copy stays in use. */
@@ -15,8 +15,22 @@ export function useSubmitPurchaseMutation(): UseMutationResult<Account, Error, P
   return useAccountMutation((purchase) => api.submitPurchase(purchase));
 }
 
+export function useSetPasswordMutation(): UseMutationResult<
+  Account,
+  Error,
+  ApiSchemas['SetPasswordRequest']
+> {
+  const { api } = useSession();
+  return useAccountMutation((request) => api.setPassword(request));
+}
+
+export function useUpdateLocaleMutation(): UseMutationResult<Account, Error, Locale> {
+  const { api } = useSession();
+  return useAccountMutation((locale) => api.updateAccount({ locale }));
+}
+
 /** A request whose response replaces the stored account. */
-export function useAccountMutation<Variables>(
+function useAccountMutation<Variables>(
   sendRequest: (variables: Variables) => Promise<Account>,
 ): UseMutationResult<Account, Error, Variables> {
   const { storeAccount } = useSession();

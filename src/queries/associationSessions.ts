@@ -5,7 +5,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useId } from 'react';
 
 import { useDatabase } from '@/contexts/DatabaseContext';
 import {
@@ -20,7 +19,7 @@ import {
   getUnfinishedAssociationSession,
   listAssociationSessions,
 } from '@/storage/associationSessionRepository';
-import { deleteDraft, getDraft } from '@/storage/draftRepository';
+import { deleteDraft } from '@/storage/draftRepository';
 import type { AssociationItem, AssociationSession, Stored } from '@/types/entities';
 
 import { useDatabaseQuery, usePagedDatabaseQuery } from './databaseQueries';
@@ -70,21 +69,6 @@ export function useUnfinishedSessionQuery(): UseQueryResult<AssociationSession |
 
 export function useRecurringWordsQuery(): UseQueryResult<RecurringWord[]> {
   return useDatabaseQuery([...ASSOCIATION_SESSIONS_KEY, 'recurringWords'], listRecurringWords);
-}
-
-/** Maps each of `itemIds` to its note's draft. One read lets all cards take their final height. */
-export function useNoteDraftsQuery(
-  itemIds: string[],
-): UseQueryResult<Record<string, string | undefined>> {
-  // Autosave bypasses the cache, so each screen reads for itself.
-  const screenId = useId();
-  return useDatabaseQuery(['drafts', itemIds, screenId], async (transaction) => {
-    const bodies: Record<string, string | undefined> = {};
-    for (const ownerId of itemIds) {
-      bodies[ownerId] = (await getDraft(transaction, { kind: 'associationNote', ownerId }))?.body;
-    }
-    return bodies;
-  });
 }
 
 export function useSaveNoteMutation(itemId: string): UseMutationResult<void, Error, string> {

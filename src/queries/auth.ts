@@ -6,9 +6,7 @@ import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useTranslation } from '@/i18n';
 import { ApiClient } from '@/services/ApiClient';
-import type { Account, ApiSchemas, Locale } from '@/types/api';
-
-import { useAccountMutation } from './account';
+import type { ApiSchemas, Locale } from '@/types/api';
 
 type Credentials = Pick<ApiSchemas['VerifyRequest'], 'email' | 'code' | 'password' | 'birthYear'>;
 type SessionResponse = ApiSchemas['SessionResponse'];
@@ -49,18 +47,4 @@ export function useSignInMutation(): UseMutationResult<void, Error, SignInReques
       await startSession({ token: session.token, account });
     },
   });
-}
-
-export function useSetPasswordMutation(): UseMutationResult<
-  Account,
-  Error,
-  ApiSchemas['SetPasswordRequest']
-> {
-  const { api } = useSession();
-  return useAccountMutation((request) => api.setPassword(request));
-}
-
-export function useUpdateLocaleMutation(): UseMutationResult<Account, Error, Locale> {
-  const { api } = useSession();
-  return useAccountMutation((locale) => api.updateAccount({ locale }));
 }

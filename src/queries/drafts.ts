@@ -15,3 +15,18 @@ export function useInitialDraftQuery(key: DraftKey): UseQueryResult<string> {
     async (transaction) => (await getDraft(transaction, key))?.body ?? '',
   );
 }
+
+/** Maps each of `itemIds` to its note's draft. One read lets all cards take their final height. */
+export function useNoteDraftsQuery(
+  itemIds: string[],
+): UseQueryResult<Record<string, string | undefined>> {
+  // Autosave bypasses the cache, so each screen reads for itself.
+  const screenId = useId();
+  return useDatabaseQuery(['drafts', itemIds, screenId], async (transaction) => {
+    const bodies: Record<string, string | undefined> = {};
+    for (const ownerId of itemIds) {
+      bodies[ownerId] = (await getDraft(transaction, { kind: 'associationNote', ownerId }))?.body;
+    }
+    return bodies;
+  });
+}

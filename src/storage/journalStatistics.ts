@@ -1,4 +1,16 @@
+import type { SqlConnection } from '@/types/database';
+
 import type { Transaction } from './JournalDatabase';
+
+/** Returns the total number of rows in `tables`. */
+export async function countRows(connection: SqlConnection, tables: string[]): Promise<number> {
+  const counts = tables.map((table) => `(SELECT COUNT(*) FROM ${table})`);
+  const row = await connection.getFirstAsync<{ rowCount: number }>(
+    `SELECT ${counts.join(' + ')} AS rowCount`,
+    [],
+  );
+  return row?.rowCount ?? 0;
+}
 
 /** An upper bound, since deleted rows still count. Unlike COUNT(*), it does not scan `table`. */
 export async function estimateRowCount(

@@ -1,10 +1,10 @@
 import type { FieldCodec, SqlConnection, SqlValue } from '@/types/database';
 
-import { countRows } from './countRows';
 import { ENCODED_COLUMNS } from './encodedColumns';
 import { decodeOrNull, identityCodec, UNREADABLE_VALUE } from './fieldCodec';
 import type { JournalDatabase } from './JournalDatabase';
 import type { JournalKey } from './journalKey';
+import { countRows } from './journalStatistics';
 import { buildPlaceholders } from './rows';
 import { saveKeyRecord } from './securityRepository';
 

@@ -4,7 +4,7 @@ import { useAccount, useSession } from '@/contexts/SessionContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useTranslation } from '@/i18n';
-import { useUpdateLocaleMutation } from '@/queries/auth';
+import { useUpdateLocaleMutation } from '@/queries/account';
 
 /** Sends the app's language to the server when the two differ and the server can be reached. */
 export function useLocaleSync(): void {

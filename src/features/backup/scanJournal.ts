@@ -1,5 +1,5 @@
-import { countRows } from '@/storage/countRows';
 import type { Transaction } from '@/storage/JournalDatabase';
+import { countRows } from '@/storage/journalStatistics';
 import type { PageRequest } from '@/storage/pagination';
 
 import { JOURNAL_TABLES, TABLE_NAMES, type TableEntities, type TableName } from './journalTables';

@@ -6,7 +6,7 @@ import { useCodeRequest, type CodeRequest } from '@/features/auth/code/useCodeRe
 import { useAuthForm, type AuthForm } from '@/features/auth/form/useAuthForm';
 import { useSignInPrompt } from '@/features/auth/useSignInPrompt';
 import { useTranslation } from '@/i18n';
-import { useSetPasswordMutation } from '@/queries/auth';
+import { useSetPasswordMutation } from '@/queries/account';
 import { useStorePasswordHashMutation } from '@/queries/securitySettings';
 import type { ApiSchemas } from '@/types/api';
 

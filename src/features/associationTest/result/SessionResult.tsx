@@ -5,7 +5,8 @@ import { ConversationLinks, QueryBoundary, ScrollContent } from '@/components';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useScrollToTarget } from '@/hooks/useScrollToTarget';
 import { useTranslation } from '@/i18n';
-import { useNoteDraftsQuery, type SessionDetails } from '@/queries/associationSessions';
+import type { SessionDetails } from '@/queries/associationSessions';
+import { useNoteDraftsQuery } from '@/queries/drafts';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { AnswerRow } from './AnswerRow';
