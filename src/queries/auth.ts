@@ -6,7 +6,7 @@ import { useDependencies } from '@/contexts/DependenciesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useTranslation } from '@/i18n';
 import { ApiClient } from '@/services/ApiClient';
-import type { ApiSchemas, Locale } from '@/types/api';
+import type { ApiSchemas } from '@/types/api';
 
 type Credentials = Pick<ApiSchemas['VerifyRequest'], 'email' | 'code' | 'password' | 'birthYear'>;
 type SessionResponse = ApiSchemas['SessionResponse'];
