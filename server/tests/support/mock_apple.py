@@ -9,7 +9,8 @@ from jose import jwt
 
 from app.subscriptions.store_settings import AppleSettings
 from tests.support.clock import START_TIME
-from tests.support.mock_store import MockStore, encode_private_key
+from tests.support.keys import encode_private_key
+from tests.support.mock_store import MockStore
 from tests.support.store_requests import APP_ID
 
 PRIVATE_KEY = ec.generate_private_key(ec.SECP256R1())

@@ -8,7 +8,8 @@ from fastapi import HTTPException, Request, Response
 from jose import jwt
 
 from app.subscriptions.store_settings import GoogleSettings
-from tests.support.mock_store import MockStore, encode_private_key
+from tests.support.keys import encode_private_key
+from tests.support.mock_store import MockStore
 from tests.support.store_requests import APP_ID, PRODUCT_ID
 
 PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)

@@ -1,10 +1,9 @@
-"""The state and signing key that both mock stores have."""
+"""The state that both mock stores have."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from fastapi import FastAPI
 
 from tests.support.clock import START_TIME
@@ -36,7 +35,3 @@ class MockStore:
     async def _record_request(self, request, call_next):
         self.request_paths.append(request.url.path)
         return self.outage_response or await call_next(request)
-
-
-def encode_private_key(key):
-    return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
