@@ -30,6 +30,15 @@ class SignedInAccount:
         return {"Authorization": f"Bearer {self.token}"}
 
 
+@pytest.fixture(scope="session", autouse=True)
+def ignore_shell_settings():
+    """Keep the real services and credentials of the developer's shell out of the tests."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for field_name in Settings.model_fields.keys() - {"database_url"}:
+            monkeypatch.delenv(field_name.upper(), raising=False)
+        yield
+
+
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:

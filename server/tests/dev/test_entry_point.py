@@ -1,4 +1,3 @@
-import os
 import signal
 import subprocess
 import sys
@@ -12,14 +11,12 @@ from tests.support.ai_requests import build_chat_request
 from tests.support.auth_requests import EMAIL, build_verify_body
 
 COMMAND = [sys.executable, "-m", "dev", "--port", "0", "--temporary-database"]
-# Empty values select the stand-ins, even when the shell configures real services.
-ENVIRONMENT = os.environ | {name: "" for name in os.environ if name.startswith(("MODEL_", "SMTP_"))}
 
 
 @contextmanager
 def run_entry_point():
     with subprocess.Popen(
-        COMMAND, cwd=SERVER_DIRECTORY, env=ENVIRONMENT, stdout=subprocess.PIPE, text=True
+        COMMAND, cwd=SERVER_DIRECTORY, stdout=subprocess.PIPE, text=True
     ) as process:
         try:
             line = next(line for line in process.stdout if line.startswith("API listening on "))
@@ -101,12 +98,10 @@ def test_signal_causes_a_clean_exit(signal_number):
         assert process.wait() == 0
 
 
-def test_unreachable_database_gives_one_line_that_names_the_variable(unused_tcp_port):
-    environment = ENVIRONMENT | {"DATABASE_URL": f"postgresql://127.0.0.1:{unused_tcp_port}/umbral"}
+def test_unreachable_database_gives_one_line_that_names_the_variable(monkeypatch, unused_tcp_port):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{unused_tcp_port}/umbral")
 
-    result = subprocess.run(
-        COMMAND, cwd=SERVER_DIRECTORY, env=environment, capture_output=True, text=True
-    )
+    result = subprocess.run(COMMAND, cwd=SERVER_DIRECTORY, capture_output=True, text=True)
 
     [line] = result.stderr.splitlines()
     assert "DATABASE_URL" in line
