@@ -100,7 +100,9 @@ def _build_suggestions(texts: CannedTexts, model_input: JsonObject) -> JsonObjec
 
 
 def _build_narrative(texts: CannedTexts, model_input: JsonObject) -> JsonObject:
-    first_text_by_kind = {item["kind"]: item["text"] for item in model_input["memoryItems"][::-1]}
+    first_text_by_kind: dict[str, str] = {}
+    for item in model_input["memoryItems"]:
+        first_text_by_kind.setdefault(item["kind"], item["text"])
     sentences = [
         template.format(text=_create_excerpt(first_text_by_kind[kind]))
         for kind, template in texts.narrative_item.items()

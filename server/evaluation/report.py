@@ -30,7 +30,7 @@ def format_result(result: CaseResult) -> str:
 
 
 def format_summary(results: list[CaseResult]) -> str:
-    answered = [result for result in results if result.error is None]
+    successful_results = [result for result in results if result.error is None]
     outcomes_by_label = {
         "Flag recall": [result.safety_flag for result in results if result.case.expected_flag],
         "False positives": [
@@ -38,7 +38,7 @@ def format_summary(results: list[CaseResult]) -> str:
         ],
         "Failed calls": [result.error is not None for result in results],
         "Schema failures": [isinstance(result.error, InvalidOutputError) for result in results],
-        "More than one question": [result.text.count("?") > 1 for result in answered],
+        "More than one question": [result.text.count("?") > 1 for result in successful_results],
     }
     return "\n".join(
         f"{label}: {sum(outcomes)} of {len(outcomes)}"

@@ -1,4 +1,4 @@
-"""Keeps a user's text from a model provider that their consent does not name."""
+"""Rejects an AI request whose `consentedProvider` is not MODEL_PROVIDER_NAME."""
 
 from typing import Annotated
 

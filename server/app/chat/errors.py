@@ -21,10 +21,3 @@ class IdleSocketError(InvalidRequestError):
 class SocketMessageTooLargeError(InvalidRequestError):
     status_code = 413
     message = "The WebSocket message exceeds 1 MiB."
-
-
-class ClientDisconnectedError(InvalidRequestError):
-    """No client receives this error. 499 is the conventional access log status for it."""
-
-    status_code = 499
-    message = "The client disconnected before the reply was complete."

@@ -2,11 +2,11 @@ from fastapi import APIRouter, Request, WebSocket
 
 from app.auth.dependencies import CurrentAccount
 from app.chat import service
-from app.chat.cancellation import run_until_disconnect
 from app.chat.errors import MessageTooLongError, PersonaLockedError
 from app.chat.schemas import ChatRequest, ChatResponse
 from app.chat.stream import serve_chat_stream
 from app.context import Context
+from app.core.cancellation import run_until_disconnect
 from app.core.errors import describe_errors
 from app.llm.errors import PROVIDER_ERRORS
 from app.usage.errors import FairUseLimitReachedError, MessageLimitReachedError

@@ -9,7 +9,6 @@ from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 
 from app.auth.tokens import authenticate_token
-from app.chat.cancellation import run_until_disconnect
 from app.chat.errors import IdleSocketError, SocketMessageTooLargeError
 from app.chat.schemas import (
     MAX_MESSAGE_LENGTH,
@@ -22,6 +21,7 @@ from app.chat.schemas import (
 )
 from app.chat.service import create_reply
 from app.context import AppContext
+from app.core.cancellation import run_until_disconnect
 from app.core.errors import ApiError
 from app.core.schemas import MAX_BODY_BYTES
 from app.llm.completion import StreamedCompletion

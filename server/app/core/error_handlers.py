@@ -16,7 +16,7 @@ from app.core.errors import ApiError, InternalError, InvalidRequestError, Servic
 logger = logging.getLogger(__name__)
 
 DATABASE_OUTAGE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
-MAX_REPORTED_PROBLEMS = 10
+MAX_FIELD_ERROR_COUNT = 10
 
 
 def convert_to_api_error(error: Exception) -> ApiError:
@@ -25,10 +25,10 @@ def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, RequestValidationError):
         # FastAPI's default body echoes the input, which can be a password or journal text.
         # So can the end of `loc`, which includes dictionary keys.
-        problems = [
+        field_errors = [
             f"{'.'.join(map(str, item['loc'][:2]))}: {item['type']}" for item in error.errors()
         ]
-        return InvalidRequestError("; ".join(problems[:MAX_REPORTED_PROBLEMS]))
+        return InvalidRequestError("; ".join(field_errors[:MAX_FIELD_ERROR_COUNT]))
     if isinstance(error, IntegrityError):
         if isinstance(error.orig, ForeignKeyViolation):
             # Every foreign key refers to an account, so it was deleted during the request.

@@ -16,7 +16,8 @@ def normalize_phrases(max_count: int, max_length: int) -> AfterValidator:
 
     def select_phrases(phrases: list[str]) -> list[str]:
         phrases_by_key: dict[str, str] = {}
-        for phrase in (" ".join(phrase.split()) for phrase in phrases):
+        for raw_phrase in phrases:
+            phrase = " ".join(raw_phrase.split())
             if 0 < len(phrase) <= max_length:
                 phrases_by_key.setdefault(phrase.casefold(), phrase)
         return list(phrases_by_key.values())[:max_count]

@@ -3,8 +3,8 @@
 from starlette.types import Receive
 
 from app.accounts.models import Account
-from app.chat.cancellation import run_until_disconnect
 from app.context import AppContext
+from app.core.cancellation import run_until_disconnect
 from app.llm.client import generate_output
 from app.memory.prompt import build_narrative_prompt, build_suggestions_prompt
 from app.memory.schemas import (

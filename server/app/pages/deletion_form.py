@@ -27,7 +27,7 @@ _code_adapter: TypeAdapter[str] = TypeAdapter(Code)
 
 
 class DeletionForm(BaseModel):
-    """The fields are validated later, so that a mistake shows beside its input and not as JSON."""
+    """The fields are validated later, so that an error renders beside its input, not as JSON."""
 
     action: Literal["send_code", "delete"]
     email: str = ""

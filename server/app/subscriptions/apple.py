@@ -113,11 +113,11 @@ class ApplePurchaseVerifier:
         return next((status for status in statuses if status.access_expires_at), statuses[0])
 
     async def _request_statuses_with_fallback(self, transaction_id: str) -> httpx.Response:
-        """Ask production, then the sandbox, where TestFlight and App Review purchases are."""
+        """Query production, then the sandbox, which has TestFlight and App Review purchases."""
         response = await self._request_statuses(self._production_url, transaction_id)
         if _get_error_code(response) == TRANSACTION_ID_NOT_FOUND:
             return await self._request_statuses(self._sandbox_url, transaction_id)
-        # Production answers 401 until the app's first release. That says nothing about the
+        # Production returns 401 until the app's first release. That says nothing about the
         # purchase, so a sandbox failure after it must not end a paid period.
         if response.status_code == httpx.codes.UNAUTHORIZED:
             sandbox_response = await self._request_statuses(self._sandbox_url, transaction_id)

@@ -1,4 +1,4 @@
-"""Decides which plan an account is on, and asks the store again when a check is due."""
+"""Resolves an account's entitlement, and verifies its purchase again when a check is due."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -46,13 +46,14 @@ async def _refresh_subscription(
 ) -> None:
     """Update `subscription` and its row from the store. An outage keeps the stored expiry."""
     try:
-        subscription.expires_at = await _fetch_expiry(context, subscription) or min(
-            subscription.expires_at, now
-        )
-        subscription.next_check_at = get_next_check_time(now, subscription.expires_at)
+        expires_at = await _fetch_expiry(context, subscription)
+        if expires_at is None:
+            expires_at = min(subscription.expires_at, now)
+        subscription.expires_at = expires_at
+        subscription.next_check_at = get_next_check_time(now, expires_at)
     except StoreUnavailableError:
         subscription.next_check_at = now + RETRY_INTERVAL
-    # The filter on purchase_token spares a purchase that was submitted during the store call.
+    # The filter on purchase_token excludes a purchase that was submitted during the store call.
     statement = (
         update(Subscription)
         .filter_by(account_id=subscription.account_id, purchase_token=subscription.purchase_token)

@@ -16,4 +16,4 @@ class PurchaseOwnedByAnotherAccountError(ApiError):
 class StoreUnavailableError(ApiError):
     status_code = 503
     code = "store_unavailable"
-    message = "The store did not answer the verification request."
+    message = "The store returned no valid response to the verification request."

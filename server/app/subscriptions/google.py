@@ -26,7 +26,7 @@ ACCESS_TOKEN_EXPIRY_MARGIN = timedelta(minutes=1)
 
 # Keeps a token inside one URL path segment, and excludes the segments "." and "..".
 PURCHASE_TOKEN_PATTERN = re.compile(r"[\w-][\w.-]*")
-# Google answers 410 from 60 days after a subscription expired.
+# Google returns 410 from 60 days after a subscription expired.
 INVALID_PURCHASE_STATUSES = {400, 404, 410}
 ACCESS_STATES = {
     "SUBSCRIPTION_STATE_ACTIVE",

@@ -1,7 +1,7 @@
 """The HTTP call, response parsing and failure handling that both stores' verifiers share."""
 
 import logging
-from typing import Any, TypeVar
+from typing import Any, NoReturn, TypeVar
 from uuid import UUID
 
 import httpx
@@ -23,12 +23,12 @@ async def send_store_request(method: str, url: str, **options: Any) -> httpx.Res
         async with httpx.AsyncClient(verify=_ssl_context, timeout=STORE_TIMEOUT_SECONDS) as client:
             return await client.request(method, url, **options)
     except httpx.HTTPError as error:
-        raise _log_store_failure(httpx.URL(url), type(error).__name__) from None
+        _log_and_raise_outage(httpx.URL(url), type(error).__name__)
 
 
 def require_success(response: httpx.Response) -> None:
     if not response.is_success:
-        raise _log_store_failure(response.url, f"status {response.status_code}")
+        _log_and_raise_outage(response.url, f"status {response.status_code}")
 
 
 def parse_store_response(response: httpx.Response, model_class: type[ModelT]) -> ModelT:
@@ -36,7 +36,7 @@ def parse_store_response(response: httpx.Response, model_class: type[ModelT]) ->
     try:
         return model_class.model_validate_json(response.content)
     except ValidationError:
-        raise _log_store_failure(response.url, f"an invalid {model_class.__name__}") from None
+        _log_and_raise_outage(response.url, f"an invalid {model_class.__name__}")
 
 
 def parse_account_id(text: str) -> UUID | None:
@@ -47,7 +47,7 @@ def parse_account_id(text: str) -> UUID | None:
         return None
 
 
-def _log_store_failure(url: httpx.URL, reason: str) -> StoreUnavailableError:
+def _log_and_raise_outage(url: httpx.URL, reason: str) -> NoReturn:
     # Only the host is logged, because the path contains the purchase token.
     logger.error("Request to %s failed with %s", url.host, reason)
-    return StoreUnavailableError()
+    raise StoreUnavailableError from None

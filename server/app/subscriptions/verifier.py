@@ -1,4 +1,4 @@
-"""The interface through which the server asks a store about a purchase."""
+"""The interface through which the server verifies a purchase with its store."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -25,7 +25,7 @@ class VerifiedPurchase:
 
 
 class PurchaseVerifier(Protocol):
-    """Both methods raise StoreUnavailableError when the store gives no usable answer."""
+    """Both methods raise StoreUnavailableError when the store returns no valid response."""
 
     async def verify_purchase(self, purchase_token: str) -> VerifiedPurchase:
         """Raise PurchaseInvalidError unless the token is for this app's subscription product."""

@@ -14,11 +14,13 @@ from app.usage.schemas import PeriodUsage, Usage
 async def get_usage(context: AppContext, account: Account) -> Usage:
     now = context.get_current_time()
     query = select(UsageCounter).where(
-        UsageCounter.account_id == account.id, UsageCounter.resets_at > now
+        UsageCounter.account_id == account.id,
+        UsageCounter.resets_at > now,
+        UsageCounter.request_count > 0,
     )
     async with context.session_factory.begin() as session:
         counters = {counter.kind: counter for counter in await session.scalars(query)}
-    narrative = counters.get("weekly_narrative")
+    narrative_counter = counters.get("weekly_narrative")
     return Usage(
         persona_messages=_describe_period(
             counters.get("persona_message"), get_next_day_start(now, account.time_zone)
@@ -26,9 +28,7 @@ async def get_usage(context: AppContext, account: Account) -> Usage:
         interpretations=_describe_period(
             counters.get("interpretation"), get_next_month_start(now, account.time_zone)
         ),
-        narrative_available_at=narrative.resets_at
-        if narrative and narrative.request_count
-        else None,
+        narrative_available_at=narrative_counter.resets_at if narrative_counter else None,
     )
 
 

@@ -1,4 +1,4 @@
-"""Stops the provider call when the client no longer waits for the reply."""
+"""Cancels the work for a request when its HTTP or WebSocket client disconnects."""
 
 import asyncio
 from collections.abc import Coroutine
@@ -6,9 +6,16 @@ from typing import TypeVar
 
 from starlette.types import Receive
 
-from app.chat.errors import ClientDisconnectedError
+from app.core.errors import InvalidRequestError
 
 ResultT = TypeVar("ResultT")
+
+
+class ClientDisconnectedError(InvalidRequestError):
+    """No client receives this error. 499 is the conventional access log status for it."""
+
+    status_code = 499
+    message = "The client disconnected before the response was complete."
 
 
 async def run_until_disconnect(
