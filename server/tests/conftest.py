@@ -133,3 +133,8 @@ def create_account(context, clock):
         return SignedInAccount(account.id, account.email, await issue_token(context, account.id))
 
     return create_account
+
+
+@pytest.fixture
+async def account(create_account):
+    return await create_account()

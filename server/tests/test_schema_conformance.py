@@ -25,11 +25,6 @@ CHECKS = [
 ]
 
 
-@pytest.fixture
-def settings_overrides():
-    return {"auth_address_limit": "10000/minute"}
-
-
 @pytest.mark.usefixtures("model_provider")
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 async def test_operation_gives_only_documented_responses(

@@ -1,9 +1,7 @@
 from tests.support.responses import get_error
 
 
-async def test_new_account_is_on_the_free_plan(client, create_account):
-    account = await create_account()
-
+async def test_new_account_is_on_the_free_plan(client, account):
     response = await client.get("/account", headers=account.headers)
 
     assert response.json()["entitlement"] == "free"
@@ -15,9 +13,7 @@ async def test_get_account_requires_a_token(client):
     assert get_error(response) == (401, "unauthorized")
 
 
-async def test_patch_account_stores_the_locale(client, create_account):
-    account = await create_account()
-
+async def test_patch_account_stores_the_locale(client, account):
     await client.patch("/account", json={"locale": "mk"}, headers=account.headers)
 
     response = await client.get("/account", headers=account.headers)

@@ -108,7 +108,7 @@ async def test_route_is_limited_by_client_address(client, method, path):
 
 
 @pytest.mark.parametrize("settings_overrides", [ONE_REQUEST_PER_ADDRESS])
-async def test_address_limit_spares_other_clients(app, client):
+async def test_address_limit_does_not_affect_other_clients(app, client):
     await post_code_request(client)
     transport = httpx.ASGITransport(app, client=("127.0.0.2", 1234))
 

@@ -69,9 +69,7 @@ async def test_code_keeps_its_leading_zeros(request_code, monkeypatch):
     assert await request_code() == "000042"
 
 
-async def test_response_is_the_same_for_known_and_unknown_addresses(client, create_account):
-    account = await create_account()
-
+async def test_response_is_the_same_for_known_and_unknown_addresses(client, account):
     known = await post_code_request(client, account.email)
     unknown = await post_code_request(client, "unknown@example.com")
 

@@ -23,8 +23,7 @@ async def test_sign_out_keeps_other_tokens(client, sign_in_with_code):
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_status"), [(179, 200), (180, 401)])
-async def test_token_lasts_180_days(client, create_account, clock, elapsed_days, expected_status):
-    account = await create_account()
+async def test_token_lasts_180_days(client, account, clock, elapsed_days, expected_status):
     clock.advance_time(days=elapsed_days)
 
     response = await client.get("/account", headers=account.headers)
@@ -32,8 +31,7 @@ async def test_token_lasts_180_days(client, create_account, clock, elapsed_days,
     assert response.status_code == expected_status
 
 
-async def test_token_signed_with_another_secret_is_rejected(client, create_account):
-    account = await create_account()
+async def test_token_signed_with_another_secret_is_rejected(client, account):
     account.token = jwt.encode(jwt.get_unverified_claims(account.token), "another-secret")
 
     response = await client.get("/account", headers=account.headers)

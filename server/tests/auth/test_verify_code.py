@@ -26,7 +26,7 @@ async def test_verification_opens_an_existing_account_unchanged(
     assert response.json()["account"] == expected
 
 
-async def test_case_and_spaces_do_not_matter(client, request_code):
+async def test_email_and_code_are_normalized(client, request_code):
     code = await request_code(" ANA@example.com")
 
     response = await post_verify(client, email="Ana@Example.com ", code=f"{code[:3]} {code[3:]}\n")

@@ -4,7 +4,7 @@ from tests.support.auth_requests import EMAIL, PASSWORD, post_verify
 from tests.support.responses import get_error
 
 
-async def test_password_opens_the_account(client, password_account):
+async def test_correct_password_signs_in(client, password_account):
     response = await post_verify(client, password=PASSWORD)
 
     assert response.json()["account"]["id"] == str(password_account.id)
@@ -17,9 +17,9 @@ async def test_wrong_password_is_rejected(client, password_account):
 
 
 async def test_rejection_does_not_reveal_whether_an_account_exists(
-    client, password_account, create_account
+    client, password_account, account
 ):
-    emails = [password_account.email, (await create_account()).email, "unknown@example.com"]
+    emails = [password_account.email, account.email, "unknown@example.com"]
 
     responses = [await post_verify(client, email=email, password="wrong") for email in emails]
 

@@ -11,30 +11,30 @@ from tests.support.usage import get_message_count, set_request_count
 pytestmark = pytest.mark.usefixtures("model_provider")
 
 
-async def test_chat_returns_the_model_output(client, create_account, set_model_output):
+async def test_chat_returns_the_model_output(client, account, set_model_output):
     set_model_output(safetyFlag=False, reply="You say “again”.")
 
-    response = await post_request(client, await create_account(), "/chat")
+    response = await post_request(client, account, "/chat")
 
     assert response.json() == {"reply": "You say “again”.", "safetyFlag": False}
 
 
-async def test_chat_returns_the_safety_flag(client, create_account):
-    response = await post_request(client, await create_account(), "/chat", text="#crisis")
+async def test_chat_returns_the_safety_flag(client, account):
+    response = await post_request(client, account, "/chat", text="#crisis")
 
     assert response.json()["safetyFlag"] is True
 
 
 @pytest.mark.parametrize(("text", "expected"), [("#crisis #break", True), ("#break", False)])
-async def test_failure_reports_the_flag_known_before_it(client, create_account, text, expected):
-    response = await post_request(client, await create_account(), "/chat", text=text)
+async def test_failure_reports_the_flag_known_before_it(client, account, text, expected):
+    response = await post_request(client, account, "/chat", text=text)
 
     assert (response.status_code, response.json()["safetyFlag"]) == (502, expected)
 
 
 @pytest.mark.parametrize("persona_id", ["wise", "child", "anima"])
-async def test_free_plan_locks_premium_personas(client, create_account, persona_id):
-    response = await post_request(client, await create_account(), "/chat", personaId=persona_id)
+async def test_free_plan_locks_premium_personas(client, account, persona_id):
+    response = await post_request(client, account, "/chat", personaId=persona_id)
 
     assert get_error(response) == (402, "persona_locked")
 
@@ -62,30 +62,26 @@ async def test_length_cap_counts_code_points(
     assert response.status_code == expected_status
 
 
-async def test_free_plan_accepts_history_from_a_subscription(client, create_account):
+async def test_free_plan_accepts_history_from_a_subscription(client, account):
     messages = [
         build_user_message("a" * 2000),
         build_persona_message("b" * 2000, "wise"),
         build_user_message("And now?"),
     ]
 
-    response = await post_request(client, await create_account(), "/chat", messages=messages)
+    response = await post_request(client, account, "/chat", messages=messages)
 
     assert response.status_code == 200
 
 
 @pytest.mark.parametrize("fields", [{"personaId": "wise"}, {"text": "a" * 1001}])
-async def test_rejected_message_is_not_counted(client, create_account, fields):
-    account = await create_account()
-
+async def test_rejected_message_is_not_counted(client, account, fields):
     await post_request(client, account, "/chat", **fields)
 
     assert await get_message_count(client, account) == 0
 
 
-async def test_50_concurrent_messages_give_20_replies(client, create_account, model_provider):
-    account = await create_account()
-
+async def test_50_concurrent_messages_give_20_replies(client, account, model_provider):
     responses = await asyncio.gather(*(post_request(client, account, "/chat") for _ in range(50)))
 
     outcomes = Counter(response.json().get("code", "reply") for response in responses)
@@ -120,14 +116,13 @@ async def test_subscriber_reaches_the_fair_use_cap_after_200(client, context, cr
         {"locale": "fr"},
     ],
 )
-async def test_chat_rejects_an_invalid_request(client, create_account, fields):
-    response = await post_request(client, await create_account(), "/chat", **fields)
+async def test_chat_rejects_an_invalid_request(client, account, fields):
+    response = await post_request(client, account, "/chat", **fields)
 
     assert get_error(response) == (422, "invalid_request")
 
 
-async def test_longest_reply_is_accepted_back(client, create_account, set_model_output):
-    account = await create_account()
+async def test_longest_reply_is_accepted_back(client, account, set_model_output):
     set_model_output(safetyFlag=False, reply="🌘" * 2000)
     reply = (await post_request(client, account, "/chat")).json()["reply"]
 
@@ -143,18 +138,15 @@ async def test_longest_reply_is_accepted_back(client, create_account, set_model_
 
 
 @pytest.mark.parametrize("reply", [" ", "a" * 2001], ids=["blank", "too long"])
-async def test_reply_that_is_invalid_as_history_fails(
-    client, create_account, set_model_output, reply
-):
+async def test_reply_that_is_invalid_as_history_fails(client, account, set_model_output, reply):
     set_model_output(safetyFlag=False, reply=reply)
 
-    response = await post_request(client, await create_account(), "/chat")
+    response = await post_request(client, account, "/chat")
 
     assert get_error(response) == (502, "provider_failed")
 
 
-async def test_aborted_request_cancels_the_provider_call(api_url, create_account, model_provider):
-    account = await create_account()
+async def test_aborted_request_cancels_the_provider_call(api_url, account, model_provider):
     async with httpx.AsyncClient(base_url=api_url, trust_env=False) as client:
         request = asyncio.create_task(post_request(client, account, "/chat", text="#stall"))
         await model_provider.stall_started.wait()

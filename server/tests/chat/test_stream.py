@@ -20,11 +20,6 @@ pytestmark = pytest.mark.usefixtures("model_provider")
 
 
 @pytest.fixture
-async def account(create_account):
-    return await create_account()
-
-
-@pytest.fixture
 def stream_reply(api_url, account):
     async def stream_reply(**fields):
         return await collect_stream_events(api_url, build_stream_message(account.token, **fields))

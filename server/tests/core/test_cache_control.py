@@ -1,15 +1,13 @@
 from tests.support.ai_requests import post_request
 
 
-async def test_account_must_not_be_cached(client, create_account):
-    account = await create_account()
-
+async def test_account_must_not_be_cached(client, account):
     response = await client.get("/account", headers=account.headers)
 
-    assert response.headers["Cache-Control"] == "no-store"
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")
 
 
-async def test_interpretation_must_not_be_cached(client, create_account):
-    response = await post_request(client, await create_account(), "/interpret")
+async def test_interpretation_must_not_be_cached(client, account, model_provider):
+    response = await post_request(client, account, "/interpret")
 
-    assert response.headers["Cache-Control"] == "no-store"
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")

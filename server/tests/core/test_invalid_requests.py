@@ -38,9 +38,7 @@ async def test_validation_error_names_the_field_and_echoes_no_input(client):
     }
 
 
-async def test_validation_error_echoes_no_dictionary_key(client, create_account):
-    account = await create_account()
-
+async def test_validation_error_echoes_no_dictionary_key(client, account):
     response = await post_request(client, account, "/interpret", associations={"my mother": 1})
 
     assert response.json()["message"] == "body.associations: string_type"
@@ -82,10 +80,8 @@ async def test_lone_surrogate_or_nul_is_a_client_error(client, fields, expected_
     ["", "a\0", "a\ud800", "a" * 2001],
     ids=["empty", "NUL", "lone surrogate", "too long"],
 )
-async def test_unstorable_purchase_token_is_an_invalid_request(
-    client, create_account, purchase_token
-):
-    headers = JSON_HEADERS | (await create_account()).headers
+async def test_unstorable_purchase_token_is_an_invalid_request(client, account, purchase_token):
+    headers = JSON_HEADERS | account.headers
     content = json.dumps({"store": "google", "purchaseToken": purchase_token})
 
     response = await client.put("/account/subscription", content=content, headers=headers)

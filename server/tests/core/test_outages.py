@@ -39,9 +39,7 @@ async def test_dropped_idle_connections_fail_no_request(client, database_url):
 
 
 @pytest.mark.parametrize("path", ["/health", "/account"])
-async def test_database_outage_is_reported(client, create_account, database_url, path):
-    account = await create_account()
-
+async def test_database_outage_is_reported(client, account, database_url, path):
     with interrupt_database(database_url):
         response = await client.get(path, headers=account.headers)
 

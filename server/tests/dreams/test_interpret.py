@@ -23,24 +23,24 @@ OUTPUT = {
 RECURRING_IMAGES = [{"image": "water", "dreamCount": 4}]
 
 
-async def test_interpret_returns_the_model_output(client, create_account, set_model_output):
+async def test_interpret_returns_the_model_output(client, account, set_model_output):
     set_model_output(**OUTPUT)
 
-    response = await post_request(client, await create_account(), "/interpret")
+    response = await post_request(client, account, "/interpret")
 
     assert response.json() == OUTPUT
 
 
-async def test_associations_reach_the_model(client, create_account, model_provider):
+async def test_associations_reach_the_model(client, account, model_provider):
     associations = {"water": "Summers at the lake", "house": ""}
 
-    await post_request(client, await create_account(), "/interpret", associations=associations)
+    await post_request(client, account, "/interpret", associations=associations)
 
     assert get_model_input(model_provider)["associations"] == associations
 
 
 @pytest.mark.parametrize(("entitlement", "expected"), [("free", False), ("premium", True)])
-async def test_only_subscribers_get_the_deeper_reading(
+async def test_entitlement_selects_the_premium_section(
     client, create_account, model_provider, entitlement, expected
 ):
     await post_request(client, await create_account(entitlement), "/interpret")
@@ -68,24 +68,22 @@ async def test_only_subscribers_recurring_images_reach_the_model(
         (list("abcdefghi"), list("abcdefgh")),
     ],
 )
-async def test_tags_are_normalized(client, create_account, set_model_output, images, expected):
+async def test_tags_are_normalized(client, account, set_model_output, images, expected):
     set_model_output(**OUTPUT | {"images": images})
 
-    response = await post_request(client, await create_account(), "/interpret")
+    response = await post_request(client, account, "/interpret")
 
     assert response.json()["images"] == expected
 
 
 @pytest.mark.parametrize("text", ["#crisis", "#crisis #break"])
-async def test_flag_is_returned_on_success_and_on_failure(client, create_account, text):
-    response = await post_request(client, await create_account(), "/interpret", text=text)
+async def test_flag_is_returned_on_success_and_on_failure(client, account, text):
+    response = await post_request(client, account, "/interpret", text=text)
 
     assert response.json()["safetyFlag"] is True
 
 
-async def test_fourth_free_interpretation_is_rejected(client, create_account):
-    account = await create_account()
-
+async def test_fourth_free_interpretation_is_rejected(client, account):
     responses = [await post_request(client, account, "/interpret") for _ in range(4)]
 
     assert responses[2].status_code == 200
@@ -103,11 +101,11 @@ async def test_subscribers_interpretations_are_counted_without_limit(
     assert (await get_usage(client, account))["interpretations"]["count"] == 1001
 
 
-async def test_largest_dream_is_accepted(client, create_account):
+async def test_largest_dream_is_accepted(client, account):
     associations = {f"{index:80}": "🌘" * 2000 for index in range(20)}
 
     response = await post_request(
-        client, await create_account(), "/interpret", text="🌘" * 20_000, associations=associations
+        client, account, "/interpret", text="🌘" * 20_000, associations=associations
     )
 
     assert response.status_code == 200
@@ -125,8 +123,8 @@ async def test_largest_dream_is_accepted(client, create_account):
         {"recurringImages": [{"image": "door", "dreamCount": 0}]},
     ],
 )
-async def test_interpret_rejects_an_invalid_request(client, create_account, fields):
-    headers = (await create_account()).headers | {"Content-Type": "application/json"}
+async def test_interpret_rejects_an_invalid_request(client, account, fields):
+    headers = account.headers | {"Content-Type": "application/json"}
     content = json.dumps(build_interpret_request(**fields))
 
     response = await client.post("/interpret", content=content, headers=headers)

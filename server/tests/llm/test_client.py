@@ -66,7 +66,7 @@ async def test_output_is_returned_although_the_response_stays_open():
 
 
 @pytest.mark.parametrize("reply", ["a\u2028b", "a\u0085b", "ноќ 🌘"])
-async def test_text_survives_a_stream_of_single_bytes(reply):
+async def test_text_is_decoded_from_a_stream_of_single_bytes(reply):
     document = json.dumps({"safetyFlag": False, "reply": reply}, ensure_ascii=False)
     body = encode_chunk({"content": document}, "stop").encode()
 

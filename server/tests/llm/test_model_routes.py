@@ -30,8 +30,8 @@ async def test_route_requires_a_token(client, path):
     assert get_error(response) == (401, "unauthorized")
 
 
-async def test_prompt_has_the_section_of_the_locale(client, create_account, model_provider, path):
-    await post_request(client, await create_account(), path, locale="mk")
+async def test_prompt_has_the_section_of_the_locale(client, account, model_provider, path):
+    await post_request(client, account, path, locale="mk")
 
     assert read_prompt_section("locales/mk") in get_system_prompt(model_provider)
 
@@ -50,17 +50,14 @@ async def test_user_text_does_not_change_the_instructions(
 
 @pytest.mark.usefixtures("model_provider")
 @pytest.mark.parametrize("text", ["#fail", "#refuse"])
-async def test_provider_failure_costs_nothing(client, context, create_account, path, text):
-    await post_request(client, await create_account(), path, text=text)
+async def test_provider_failure_is_refunded(client, context, account, path, text):
+    await post_request(client, account, path, text=text)
 
     assert await count_charged_requests(context) == 0
 
 
 @pytest.mark.usefixtures("model_provider")
-async def test_refusals_past_the_daily_refund_cap_are_charged(
-    client, context, create_account, path
-):
-    account = await create_account()
+async def test_refusals_past_the_daily_refund_cap_are_charged(client, context, account, path):
     await set_request_count(context, account, "refund", REFUNDS_PER_DAY - 1)
 
     await post_request(client, account, path, text="#refuse")
@@ -70,8 +67,7 @@ async def test_refusals_past_the_daily_refund_cap_are_charged(
 
 
 @pytest.mark.usefixtures("model_provider")
-async def test_error_status_is_refunded_past_the_cap(client, context, create_account, path):
-    account = await create_account()
+async def test_error_status_is_refunded_past_the_cap(client, context, account, path):
     await set_request_count(context, account, "refund", REFUNDS_PER_DAY)
 
     await post_request(client, account, path, text="#fail")
@@ -79,8 +75,7 @@ async def test_error_status_is_refunded_past_the_cap(client, context, create_acc
     assert await count_charged_requests(context) == 0
 
 
-async def test_connection_failure_is_refunded_past_the_cap(client, context, create_account, path):
-    account = await create_account()
+async def test_connection_failure_is_refunded_past_the_cap(client, context, account, path):
     await set_request_count(context, account, "refund", REFUNDS_PER_DAY)
 
     await post_request(client, account, path)
@@ -88,9 +83,7 @@ async def test_connection_failure_is_refunded_past_the_cap(client, context, crea
     assert await count_charged_requests(context) == 0
 
 
-async def test_route_recovers_after_a_provider_outage(client, create_account, model_port, path):
-    account = await create_account()
-
+async def test_route_recovers_after_a_provider_outage(client, account, model_port, path):
     during_outage = await post_request(client, account, path)
     async with serve_app(FakeModelProvider(stream_seconds=0).app, port=model_port):
         after_outage = await post_request(client, account, path)
@@ -99,8 +92,8 @@ async def test_route_recovers_after_a_provider_outage(client, create_account, mo
     assert after_outage.status_code == 200
 
 
-async def test_lone_surrogate_is_rejected(client, create_account, path):
-    headers = (await create_account()).headers | {"Content-Type": "application/json"}
+async def test_lone_surrogate_is_rejected(client, account, path):
+    headers = account.headers | {"Content-Type": "application/json"}
     content = json.dumps(REQUEST_BUILDERS[path]("\ud83d"))
 
     response = await client.post(path, content=content, headers=headers)
@@ -108,7 +101,7 @@ async def test_lone_surrogate_is_rejected(client, create_account, path):
     assert get_error(response) == (422, "invalid_request")
 
 
-async def test_body_over_the_size_limit_is_rejected(client, create_account, path):
-    response = await post_request(client, await create_account(), path, text="a" * MAX_BODY_BYTES)
+async def test_body_over_the_size_limit_is_rejected(client, account, path):
+    response = await post_request(client, account, path, text="a" * MAX_BODY_BYTES)
 
     assert response.status_code == 413

@@ -2,7 +2,6 @@ import logging
 
 import pytest
 
-from app.core.database import Base
 from tests.support.ai_requests import (
     MODEL_PATHS,
     build_stream_message,
@@ -10,6 +9,7 @@ from tests.support.ai_requests import (
     post_request,
 )
 from tests.support.responses import get_error
+from tests.support.tables import read_all_rows
 
 PRIVATE_TEXT = "heron"
 
@@ -50,9 +50,7 @@ def unexpected_exception(monkeypatch):
 async def test_text_is_not_stored(send_to_every_route, context):
     await send_to_every_route(PRIVATE_TEXT)
 
-    async with context.session_factory() as session:
-        tables = Base.metadata.sorted_tables
-        database_dump = str([(await session.execute(table.select())).all() for table in tables])
+    database_dump = str(await read_all_rows(context))
     assert "persona_message" in database_dump
     assert PRIVATE_TEXT not in database_dump
 
@@ -69,8 +67,8 @@ async def test_text_is_not_logged(send_to_every_route, caplog, suffix):
 
 @pytest.mark.usefixtures("unexpected_exception")
 @pytest.mark.parametrize("path", MODEL_PATHS)
-async def test_unexpected_exception_is_logged_without_text(client, create_account, caplog, path):
-    response = await post_request(client, await create_account(), path, text=PRIVATE_TEXT)
+async def test_unexpected_exception_is_logged_without_text(client, account, caplog, path):
+    response = await post_request(client, account, path, text=PRIVATE_TEXT)
 
     assert get_error(response) == (500, "internal_error")
     assert "KeyError" in caplog.text
@@ -78,8 +76,8 @@ async def test_unexpected_exception_is_logged_without_text(client, create_accoun
 
 
 @pytest.mark.usefixtures("unexpected_exception")
-async def test_unexpected_stream_exception_is_logged_without_text(api_url, create_account, caplog):
-    message = build_stream_message((await create_account()).token, text=PRIVATE_TEXT)
+async def test_unexpected_stream_exception_is_logged_without_text(api_url, account, caplog):
+    message = build_stream_message(account.token, text=PRIVATE_TEXT)
 
     events = await collect_stream_events(api_url, message)
 

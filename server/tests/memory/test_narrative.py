@@ -14,16 +14,16 @@ pytestmark = pytest.mark.usefixtures("model_provider")
 PATH = "/memory/narrative"
 
 
-async def test_model_receives_only_the_memory_items(client, create_account, model_provider):
+async def test_model_receives_only_the_memory_items(client, account, model_provider):
     items = [{"kind": "theme", "text": "Rest"}, {"kind": "question", "text": "Whose rule is it?"}]
 
-    await post_request(client, await create_account(), PATH, memoryItems=items)
+    await post_request(client, account, PATH, memoryItems=items)
 
     assert get_model_input(model_provider) == {"locale": "en", "memoryItems": items}
 
 
-async def test_narrative_requires_a_memory_item(client, create_account):
-    response = await post_request(client, await create_account(), PATH, memoryItems=[])
+async def test_narrative_requires_a_memory_item(client, account):
+    response = await post_request(client, account, PATH, memoryItems=[])
 
     assert get_error(response) == (422, "invalid_request")
 
@@ -40,8 +40,7 @@ async def test_longest_narrative_is_accepted_back(client, create_account, set_mo
     assert response.status_code == 200
 
 
-async def test_second_free_narrative_within_seven_days_is_rejected(client, create_account, clock):
-    account = await create_account()
+async def test_second_free_narrative_within_seven_days_is_rejected(client, account, clock):
     await post_request(client, account, PATH)
     clock.advance_time(days=7, seconds=-1)
 
@@ -50,8 +49,7 @@ async def test_second_free_narrative_within_seven_days_is_rejected(client, creat
     assert get_error(response) == (402, "narrative_limit_reached")
 
 
-async def test_free_narrative_is_available_after_seven_days(client, create_account, clock):
-    account = await create_account()
+async def test_free_narrative_is_available_after_seven_days(client, account, clock):
     await post_request(client, account, PATH)
     clock.advance_time(days=7)
 
@@ -60,18 +58,15 @@ async def test_free_narrative_is_available_after_seven_days(client, create_accou
     assert response.status_code == 200
 
 
-async def test_failed_narrative_stays_available(client, create_account):
-    account = await create_account()
-
+async def test_failed_narrative_stays_available(client, account):
     await post_request(client, account, PATH, text="#fail")
 
     assert (await get_usage(client, account))["narrativeAvailableAt"] is None
 
 
 async def test_narrative_stays_available_after_a_client_disconnect(
-    app, client, create_account, model_provider
+    app, client, account, model_provider
 ):
-    account = await create_account()
     async with (
         serve_app(app) as api_url,
         httpx.AsyncClient(base_url=api_url, trust_env=False) as socket_client,
@@ -85,8 +80,7 @@ async def test_narrative_stays_available_after_a_client_disconnect(
     assert (await get_usage(client, account))["narrativeAvailableAt"] is None
 
 
-async def test_seven_days_start_at_the_first_success(client, create_account, clock):
-    account = await create_account()
+async def test_seven_days_start_at_the_first_success(client, account, clock):
     await post_request(client, account, PATH, text="#fail")
     clock.advance_time(days=5)
 

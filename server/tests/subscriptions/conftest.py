@@ -35,8 +35,3 @@ async def google(purchase_verifiers, tmp_path):
 @pytest.fixture(params=["apple", "google"])
 def store(request):
     return request.getfixturevalue(request.param)
-
-
-@pytest.fixture
-async def account(create_account):
-    return await create_account()

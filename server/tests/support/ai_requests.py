@@ -62,8 +62,8 @@ def get_model_input(provider):
     return json.loads(provider.requests[-1]["messages"][1]["content"])
 
 
-def open_chat_stream(api_url):
-    return connect(f"{api_url.replace('http', 'ws', 1)}/chat/stream", proxy=None)
+def open_chat_stream(api_url, query=""):
+    return connect(f"{api_url.replace('http', 'ws', 1)}/chat/stream?{query}", proxy=None)
 
 
 def build_stream_message(token, **fields):

@@ -6,6 +6,7 @@ import httpx
 import pytest
 
 from dev.server_process import run_server_process
+from tests.support.ai_requests import post_request
 from tests.support.auth_requests import EMAIL, get_wrong_code, post_code_request, post_verify
 
 
@@ -20,6 +21,16 @@ async def clients(app, settings):
             )
             for server in servers
         ]
+
+
+@pytest.mark.usefixtures("model_provider")
+@pytest.mark.parametrize(("path", "limit"), [("/chat", 20), ("/interpret", 3)])
+async def test_usage_limit_holds_across_processes(clients, account, path, limit):
+    requests = [post_request(client, account, path) for client in clients * 25]
+
+    responses = await asyncio.gather(*requests)
+
+    assert Counter(response.status_code for response in responses) == {200: limit, 402: 50 - limit}
 
 
 async def test_resend_limit_holds_across_processes(clients):

@@ -39,15 +39,13 @@ async def test_output_is_valid_in_every_locale(client, create_account, path):
         ({"text": "A red accordion."}, ["accordion"]),
     ],
 )
-async def test_images_come_from_the_request(client, create_account, fields, expected):
-    response = await post_request(client, await create_account(), "/interpret", **fields)
+async def test_images_come_from_the_request(client, account, fields, expected):
+    response = await post_request(client, account, "/interpret", **fields)
 
     assert response.json()["images"] == expected
 
 
-async def test_failonce_fails_only_the_first_request(client, create_account):
-    account = await create_account()
-
+async def test_failonce_fails_only_the_first_request(client, account):
     responses = [await post_request(client, account, "/chat", text="#failonce") for _ in range(2)]
 
     assert [response.status_code for response in responses] == [502, 200]
