@@ -6,6 +6,7 @@ from sqlalchemy import NullPool, create_engine, text
 
 from app.core.database import build_driver_url
 from dev.databases import execute_on_server
+from tests.support.ai_requests import build_stream_message, collect_stream_events
 from tests.support.auth_requests import EMAIL, post_code_request
 from tests.support.responses import get_error
 
@@ -44,6 +45,13 @@ async def test_database_outage_is_reported(client, account, database_url, path):
         response = await client.get(path, headers=account.headers)
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_database_outage_is_reported_on_the_stream(api_url, account, database_url):
+    with interrupt_database(database_url):
+        [event] = await collect_stream_events(api_url, build_stream_message(account.token))
+
+    assert (event["status"], event["code"]) == (503, "service_unavailable")
 
 
 async def test_database_outage_shows_a_message_in_the_deletion_form(client, database_url):
