@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import type { Translate } from '@/i18n/createTranslate';
 import type { TranslationKey } from '@/i18n/translations';
-import type { TabName } from '@/navigation/routes';
+import type { TabRouteName } from '@/navigation/routes';
 import type { Preferences } from '@/types/preferences';
 import type { JournalContents } from '@dev/insertJournalContents';
 import {
@@ -51,7 +51,7 @@ export class PreviewApp {
     return session;
   }
 
-  async openTab(name: TabName) {
+  async openTab(name: TabRouteName) {
     await this.page.getByRole('tab', { name: this.t(`common.tabs.${name}`) }).click();
   }
 

@@ -13,7 +13,7 @@ import {
 import { useTranslation } from '@/i18n';
 import { fontFamilies, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
 
-import type { TabName } from './routes';
+import type { TabRouteName } from './routes';
 
 const NARROW_SCREEN_WIDTH = 360;
 
@@ -24,14 +24,14 @@ const BAR_ROLE_PROPS = Platform.select<ViewProps>({
 });
 
 export interface Tab {
-  name: TabName;
+  name: TabRouteName;
   icon: IconName;
 }
 
 interface FloatingTabBarProps {
   tabs: Tab[];
   selectedName: string | undefined;
-  onSelect: (name: TabName) => void;
+  onSelect: (name: TabRouteName) => void;
 }
 
 export function FloatingTabBar({ tabs, selectedName, onSelect }: FloatingTabBarProps): ReactNode {

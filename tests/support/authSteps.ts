@@ -80,7 +80,7 @@ export async function signOut() {
 }
 
 /** Signs in through the API, as another phone would. */
-export function verifyPassword(email: string, password: string) {
+export function signInThroughApi(email: string, password: string) {
   const request = { email, password, birthYear: 1990, locale: 'en', timeZone: 'UTC' } as const;
   return new ApiClient(getTestApiUrl(), null).verifyCredentials(request);
 }

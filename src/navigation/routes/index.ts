@@ -12,10 +12,10 @@ import type { SearchRoutes } from './search';
 import type { SettingsRoutes } from './settings';
 import type { SubscriptionRoutes } from './subscription';
 
-export type TabName =
+export type TabRouteName =
   'DialogueList' | 'DreamList' | 'AssociationHistory' | 'Reflection' | 'Settings';
 
-export type TabRoutes = Record<TabName, undefined>;
+export type TabRoutes = Record<TabRouteName, undefined>;
 
 /** The routes of the signed-in stack. */
 export type RootRoutes = {

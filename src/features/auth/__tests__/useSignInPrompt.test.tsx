@@ -7,7 +7,7 @@ import {
   signOut,
   submitPassword,
   TEST_PASSWORD,
-  verifyPassword,
+  signInThroughApi,
 } from '@tests/support/authSteps';
 import { revokeToken } from '@tests/support/devApi';
 import { setNetworkConnected } from '@tests/support/deviceState';
@@ -97,7 +97,7 @@ it('keeps the draft when the prompt is closed', async () => {
 
 it('ignores a sign-in response that arrives after sign-out', async () => {
   const { account, dependencies } = await renderWithRevokedToken();
-  const session = await verifyPassword(account.email, TEST_PASSWORD);
+  const session = await signInThroughApi(account.email, TEST_PASSWORD);
   let deliverResponse = () => {};
   jest
     .spyOn(ApiClient.prototype, 'verifyCredentials')

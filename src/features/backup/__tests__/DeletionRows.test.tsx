@@ -4,7 +4,7 @@ import { ApiClient } from '@/services/ApiClient';
 import { ApiError } from '@/services/ApiError';
 import { SESSION_TOKEN_KEY } from '@/storage/secureStoreKeys';
 import { renderSignedInApp } from '@tests/renderApp';
-import { submitPassword, TEST_PASSWORD, verifyPassword } from '@tests/support/authSteps';
+import { submitPassword, TEST_PASSWORD, signInThroughApi } from '@tests/support/authSteps';
 import { findSharedFiles } from '@tests/support/backupSteps';
 import { getTestApiUrl, revokeToken } from '@tests/support/devApi';
 import { buildJournalWithText, findFilesContaining } from '@tests/support/encryptedDatabase';
@@ -155,7 +155,7 @@ describe('Delete account', () => {
     await submitPassword(TEST_PASSWORD);
     await closeNotice('Your account is deleted');
 
-    await expect(verifyPassword(account.email, TEST_PASSWORD)).rejects.toThrow(
+    await expect(signInThroughApi(account.email, TEST_PASSWORD)).rejects.toThrow(
       'invalid_credentials',
     );
   });
@@ -169,6 +169,6 @@ describe('Delete account', () => {
     await closeNotice('Deleted from this phone');
 
     expect(isJournalStored(app)).toBe(false);
-    expect(await verifyPassword(app.account.email, TEST_PASSWORD)).toHaveProperty('token');
+    expect(await signInThroughApi(app.account.email, TEST_PASSWORD)).toHaveProperty('token');
   });
 });

@@ -9,7 +9,7 @@ import {
   enterWrongCode,
   renderSignInScreen,
   TEST_PASSWORD,
-  verifyPassword,
+  signInThroughApi,
 } from '@tests/support/authSteps';
 import { createTestSession } from '@tests/support/devApi';
 import { enterText, pressButton, pressControl } from '@tests/support/interactions';
@@ -37,7 +37,7 @@ it('creates an account with the password once the code is confirmed', async () =
   await enterEmailedCode(email);
 
   await screen.findAllByRole('tab');
-  expect(await verifyPassword(email, TEST_PASSWORD)).toMatchObject({ account: { email } });
+  expect(await signInThroughApi(email, TEST_PASSWORD)).toMatchObject({ account: { email } });
 });
 
 it('replaces a forgotten password once the code is confirmed', async () => {
@@ -47,7 +47,7 @@ it('replaces a forgotten password once the code is confirmed', async () => {
   await enterEmailedCode(email);
 
   await screen.findAllByRole('tab');
-  expect(await verifyPassword(email, TEST_PASSWORD)).toMatchObject({ account: { id } });
+  expect(await signInThroughApi(email, TEST_PASSWORD)).toMatchObject({ account: { id } });
 });
 
 it('sets no password when the code is wrong', async () => {
@@ -57,7 +57,7 @@ it('sets no password when the code is wrong', async () => {
   await enterWrongCode(email);
 
   await screen.findByRole('alert');
-  await expect(verifyPassword(email, TEST_PASSWORD)).rejects.toThrow('invalid_credentials');
+  await expect(signInThroughApi(email, TEST_PASSWORD)).rejects.toThrow('invalid_credentials');
 });
 
 it('needs no second code when the connection fails before the password is set', async () => {
@@ -72,7 +72,7 @@ it('needs no second code when the connection fails before the password is set', 
   await pressButton('Confirm');
 
   await screen.findAllByRole('tab');
-  expect(await verifyPassword(email, TEST_PASSWORD)).toMatchObject({ account: { email } });
+  expect(await signInThroughApi(email, TEST_PASSWORD)).toMatchObject({ account: { email } });
 });
 
 it.each([

@@ -6,7 +6,7 @@ import {
   enterNewPassword,
   enterWrongCode,
   TEST_PASSWORD,
-  verifyPassword,
+  signInThroughApi,
 } from '@tests/support/authSteps';
 import { pressAndroidBack } from '@tests/support/deviceState';
 import { enterText, openTab, pressButton } from '@tests/support/interactions';
@@ -30,7 +30,7 @@ describe('for an account without a password', () => {
     await enterEmailedCode(email);
 
     await screen.findByRole('button', { name: 'Change password' });
-    expect(await verifyPassword(email, NEW_PASSWORD)).toMatchObject({ account: { email } });
+    expect(await signInThroughApi(email, NEW_PASSWORD)).toMatchObject({ account: { email } });
   });
 
   it('shows an inline error for a wrong code', async () => {
@@ -66,7 +66,7 @@ describe('for an account with a password', () => {
     await pressButton('Save');
 
     await screen.findByText('Password saved.');
-    expect(await verifyPassword(email, NEW_PASSWORD)).toMatchObject({ account: { email } });
+    expect(await signInThroughApi(email, NEW_PASSWORD)).toMatchObject({ account: { email } });
   });
 
   it('shows an inline error for a wrong current one', async () => {
@@ -86,6 +86,6 @@ describe('for an account with a password', () => {
     await enterEmailedCode(email);
 
     await screen.findByText('Password saved.');
-    expect(await verifyPassword(email, NEW_PASSWORD)).toMatchObject({ account: { email } });
+    expect(await signInThroughApi(email, NEW_PASSWORD)).toMatchObject({ account: { email } });
   });
 });
