@@ -2,6 +2,7 @@ import type { JournalDatabase } from '@/storage/JournalDatabase';
 
 import { JournalScanner } from './JournalScanner';
 import { getResultKey, matchDocument, parseQuery, type SearchResult } from './matchDocument';
+import { reloadDocument } from './reloadDocument';
 import type { SearchDocument, SearchKind } from './searchDocuments';
 import { SEARCH_SOURCES } from './searchSources';
 
@@ -24,7 +25,7 @@ export class JournalSearch {
   private state: SearchState = { status: 'scanning', results: [], progressPercent: 0 };
   private readonly matches: SearchResult[] = [];
   /** Results of an earlier search whose dates this scan has not reached yet. */
-  private staleResults: SearchResult[] = [];
+  private previousResults: SearchResult[] = [];
   private requestedResultCount = RESULT_PAGE_SIZE;
   private isPaused = true;
   private isScanRunning = false;
@@ -70,14 +71,14 @@ export class JournalSearch {
   createRefreshedSearch(): JournalSearch {
     const search = new JournalSearch(this.database, this.query, this.filter);
     search.requestedResultCount = this.requestedResultCount;
-    search.staleResults = this.state.results;
+    search.previousResults = this.state.results;
     search.updateState({ results: this.state.results });
     return search;
   }
 
   private get shouldScan(): boolean {
     const needsResults =
-      this.matches.length < this.requestedResultCount || this.staleResults.length > 0;
+      this.matches.length < this.requestedResultCount || this.previousResults.length > 0;
     return needsResults && !this.isPaused && !this.scanner.isComplete;
   }
 
@@ -88,6 +89,9 @@ export class JournalSearch {
     this.isScanRunning = true;
     this.updateState({ status: 'scanning' });
     try {
+      if (this.previousResults.length > 0) {
+        await this.reloadPreviousResults();
+      }
       while (this.shouldScan) {
         this.addMatches(await this.scanner.readDocuments());
       }
@@ -99,14 +103,27 @@ export class JournalSearch {
     }
   }
 
+  // The scan can take seconds to reach an old result, and deleted text must not stay that long.
+  private async reloadPreviousResults(): Promise<void> {
+    const documents = await this.database.runTransaction((transaction) =>
+      Promise.all(
+        this.previousResults.map(({ document }) => reloadDocument(transaction, document)),
+      ),
+    );
+    this.previousResults = documents
+      .filter((document) => document !== null)
+      .flatMap((document) => matchDocument(document, this.terms) ?? []);
+    this.updateState({ results: [...this.matches, ...this.previousResults] });
+  }
+
   private addMatches(documents: SearchDocument[]): void {
     const { progressPercent } = this.scanner;
     const newMatches = documents
       .filter(({ kind }) => this.filter === 'all' || kind === this.filter)
       .flatMap((document) => matchDocument(document, this.terms) ?? []);
     this.matches.push(...newMatches);
-    this.removeStaleResults(documents.at(-1)?.date, newMatches);
-    const results = [...this.matches, ...this.staleResults];
+    this.removeRescannedResults(documents.at(-1)?.date, newMatches);
+    const results = [...this.matches, ...this.previousResults];
     if (newMatches.length > 0 || results.length !== this.state.results.length) {
       this.updateState({ results, progressPercent });
     } else if (progressPercent !== this.state.progressPercent) {
@@ -114,13 +131,13 @@ export class JournalSearch {
     }
   }
 
-  private removeStaleResults(reachedDate: Date | undefined, newMatches: SearchResult[]): void {
+  private removeRescannedResults(reachedDate: Date | undefined, newMatches: SearchResult[]): void {
     if (this.scanner.isComplete) {
-      this.staleResults = [];
+      this.previousResults = [];
     } else if (reachedDate) {
-      // An edit can move a document to a later date than that of its stale result.
+      // An edit can move a document to a later date than that of its previous result.
       const newKeys = new Set(newMatches.map(getResultKey));
-      this.staleResults = this.staleResults.filter(
+      this.previousResults = this.previousResults.filter(
         (result) => result.document.date < reachedDate && !newKeys.has(getResultKey(result)),
       );
     }

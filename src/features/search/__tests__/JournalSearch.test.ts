@@ -9,9 +9,9 @@ import {
   buildDream,
   buildMemoryItem,
 } from '@dev/factories';
-import { insertJournalContents, type JournalContents } from '@dev/insertJournalContents';
+import type { JournalContents } from '@dev/insertJournalContents';
 import { setPassphrase, TEST_PASSPHRASE } from '@tests/support/encryptedDatabase';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import { openSeededDatabase } from '@tests/support/openTestDatabase';
 import { buildLanternJournal, buildMessageJournal } from '@tests/support/searchJournal';
 
 import {
@@ -23,8 +23,7 @@ import {
 import { SEARCH_KINDS } from '../searchDocuments';
 
 async function createSearch(journal: Partial<JournalContents>, filter: SearchFilter = 'all') {
-  const database = await openTestDatabase();
-  await database.runTransaction((transaction) => insertJournalContents(transaction, journal));
+  const database = await openSeededDatabase(journal);
   const decode = jest.fn(identityCodec.decode);
   await database.setCodec({ ...identityCodec, decode });
   const search = new JournalSearch(database, 'lantern', filter);

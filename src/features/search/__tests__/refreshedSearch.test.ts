@@ -3,8 +3,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Transaction } from '@/storage/JournalDatabase';
 import { deleteMemoryItemRow, updateMemoryItem } from '@/storage/memoryItemRepository';
 import { buildMemoryItem } from '@dev/factories';
-import { insertJournalContents } from '@dev/insertJournalContents';
-import { openTestDatabase } from '@tests/support/openTestDatabase';
+import type { JournalContents } from '@dev/insertJournalContents';
+import { openSeededDatabase } from '@tests/support/openTestDatabase';
+import { buildLanternJournal } from '@tests/support/searchJournal';
 
 import { JournalSearch } from '../JournalSearch';
 
@@ -18,12 +19,11 @@ const memoryItems = Array.from({ length: 300 }, (_, index) =>
 );
 const MATCH_IDS = ['item-50', 'item-150', 'item-250'];
 
-/** Returns the result IDs of each state that the refreshed search publishes. */
-async function refreshAfterChange(changeJournal: (transaction: Transaction) => Promise<void>) {
-  const database = await openTestDatabase();
-  await database.runTransaction((transaction) =>
-    insertJournalContents(transaction, { memoryItems }),
-  );
+type JournalChange = (transaction: Transaction) => Promise<void>;
+
+/** Returns each state that the refreshed search publishes. */
+async function listRefreshStates(journal: Partial<JournalContents>, changeJournal: JournalChange) {
+  const database = await openSeededDatabase(journal);
   const firstSearch = new JournalSearch(database, 'lantern', 'all');
   await firstSearch.resumeScan();
   await database.runTransaction(changeJournal);
@@ -32,11 +32,16 @@ async function refreshAfterChange(changeJournal: (transaction: Transaction) => P
   const states = [search.getState()];
   search.subscribeToState(() => states.push(search.getState()));
   await search.resumeScan();
+  return states;
+}
+
+async function listIdsDuringRefresh(changeJournal: JournalChange) {
+  const states = await listRefreshStates({ memoryItems }, changeJournal);
   return states.map(({ results }) => results.map(({ document }) => document.id));
 }
 
 it('lists the unchanged results throughout its scan', async () => {
-  const idLists = await refreshAfterChange((transaction) =>
+  const idLists = await listIdsDuringRefresh((transaction) =>
     deleteMemoryItemRow(transaction, 'item-0'),
   );
 
@@ -44,7 +49,7 @@ it('lists the unchanged results throughout its scan', async () => {
 });
 
 it.each(MATCH_IDS)('removes the result of the deleted %s', async (deletedId) => {
-  const idLists = await refreshAfterChange((transaction) =>
+  const idLists = await listIdsDuringRefresh((transaction) =>
     deleteMemoryItemRow(transaction, deletedId),
   );
 
@@ -52,7 +57,7 @@ it.each(MATCH_IDS)('removes the result of the deleted %s', async (deletedId) => 
 });
 
 it('lists a result once when an edit has moved it to the top', async () => {
-  const idLists = await refreshAfterChange((transaction) =>
+  const idLists = await listIdsDuringRefresh((transaction) =>
     updateMemoryItem(transaction, { ...memoryItems[250]!, updatedAt: '2026-03-02T12:00:00.000Z' }),
   );
 
@@ -61,4 +66,33 @@ it('lists a result once when an edit has moved it to the top', async () => {
     'item-50',
     'item-150',
   ]);
+});
+
+describe('before its scan has read a page', () => {
+  async function listTextsAfter(sql: string) {
+    const states = await listRefreshStates(buildLanternJournal(), ({ connection }) =>
+      connection.execAsync(sql),
+    );
+    const { results } = states.filter(({ progressPercent }) => progressPercent === 0).at(-1)!;
+    return results.map(({ field }) => field?.text);
+  }
+
+  it.each([
+    ['dreams', 3],
+    ['conversations', 4],
+    ['associationSessions', 4],
+    ['memoryItems', 4],
+  ])('a deletion from %s leaves %i of five results', async (table, expectedCount) => {
+    expect(await listTextsAfter(`DELETE FROM ${table}`)).toHaveLength(expectedCount);
+  });
+
+  it('an edited result has its new text', async () => {
+    const texts = await listTextsAfter("UPDATE memoryItems SET text = 'A new lantern'");
+
+    expect(texts).toContain('A new lantern');
+  });
+
+  it('an edited result that no longer matches is gone', async () => {
+    expect(await listTextsAfter("UPDATE memoryItems SET text = 'A candle'")).toHaveLength(4);
+  });
 });
