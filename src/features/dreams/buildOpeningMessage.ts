@@ -1,11 +1,11 @@
+import { getDreamQuote } from '@/features/safety/getDreamQuote';
 import type { Translate } from '@/i18n';
 import type { Dream } from '@/types/entities';
 import { truncateText } from '@/utils/codePoints';
 
 import { getAssociation } from './tags/tagNames';
 
-// Together with the templates and the image, these stay within the free plan's 1,000 characters.
-const NARRATIVE_EXCERPT_LENGTH = 550;
+// With the templates, the image and the quote, this stays within the free plan's 1,000 characters.
 const ASSOCIATION_EXCERPT_LENGTH = 200;
 
 /** Returns the first message of a conversation about `image`, or about the whole dream. */
@@ -19,9 +19,7 @@ export function buildOpeningMessage(t: Translate, dream: Dream, image?: string):
       t('dreams.conversation.association', {
         text: truncateText(association, ASSOCIATION_EXCERPT_LENGTH),
       }),
-    t('dreams.conversation.narrative', {
-      text: truncateText(dream.narrative, NARRATIVE_EXCERPT_LENGTH),
-    }),
+    t('dreams.conversation.narrative', { text: getDreamQuote(dream) }),
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }

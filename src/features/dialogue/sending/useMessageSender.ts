@@ -6,11 +6,15 @@ import { useDatabase } from '@/contexts/DatabaseContext';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useAccount } from '@/contexts/SessionContext';
 import { useAiAccess } from '@/features/auth/useAiAccess';
-import { containsCrisisLanguage } from '@/features/safety/containsCrisisLanguage';
+import {
+  containsCrisisLanguage,
+  containsWakingCrisisLanguage,
+} from '@/features/safety/containsCrisisLanguage';
 import { useCrisisSignal } from '@/features/safety/useCrisisSignal';
 import { usePlan } from '@/features/subscription/usePlan';
 import { useGuardedAction } from '@/hooks/useGuardedAction';
 import { useTranslation } from '@/i18n';
+import { useDreamQuery } from '@/queries/dreams';
 import { useFlagMessageMutation } from '@/queries/messages';
 import {
   moveMessageToEnd,
@@ -52,6 +56,8 @@ export function useMessageSender(
   const premiumLimits = useAccount().limits.premium;
   const requestAiAccess = useAiAccess();
   const endConversation = useConversationEnd(conversation.id);
+  // Null unless the conversation started from a dream.
+  const sourceDream = useDreamQuery(conversation.sourceId ?? '').data;
   // One guard for sending and retrying, so that only one reply can be pending.
   const runAction = useGuardedAction((action: () => Promise<void>) => action());
 
@@ -112,7 +118,9 @@ export function useMessageSender(
       return endConversation();
     }
     // Before every check that can refuse the message, so that none of them can block help.
-    const safetyFlag = containsCrisisLanguage(body);
+    const safetyFlag = sourceDream
+      ? containsWakingCrisisLanguage(body, sourceDream)
+      : containsCrisisLanguage(body);
     if (safetyFlag) {
       reportCrisisSignal();
     }

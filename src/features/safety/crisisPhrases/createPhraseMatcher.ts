@@ -2,6 +2,9 @@ import { normalizeText } from '@/utils/normalizeText';
 
 import type { PhraseList, PhraseRule } from './phraseList';
 
+/** A word that every list treats as one of its `dreamOpenings`. */
+export const DREAM_MARKER = 'dreammarker';
+
 const REPEATED_LETTERS = /([a-z])\1+/g;
 const MASK = ' #';
 const MAX_GAP_WORD_COUNT = 4;
@@ -28,7 +31,7 @@ export function createPhraseMatcher(list: PhraseList): (sentences: string[]) => 
   }));
   const fillerWords = compilePatterns(list.fillerWords);
   const dreamReports = compilePatterns(
-    list.dreamOpenings,
+    [DREAM_MARKER, ...list.dreamOpenings],
     `.*?(?=${joinPatterns(list.wakingWords)}| , \n)`,
   );
   const idioms = compilePatterns(list.idioms);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { CRISIS_SHEET_TITLE } from '@tests/support/dialogue';
+import { CRISIS_SHEET_TITLE, waitForReplies } from '@tests/support/dialogue';
 import { INTERPRETATION_TEXT, renderDreamDetail } from '@tests/support/dreamSteps';
 import { pressButton } from '@tests/support/interactions';
 
@@ -49,6 +49,28 @@ it('does not check a narrative for crisis phrases', async () => {
 
   await screen.findByText(INTERPRETATION_TEXT);
   expect(screen.queryByText(CRISIS_SHEET_TITLE)).toBeNull();
+});
+
+describe('the opening message of "Speak with this image"', () => {
+  async function sendOpeningMessage(narrative: string, association: string) {
+    await renderDreamDetail({ narrative, associations: { bridge: association } });
+    await pressButton('Speak with this image: bridge');
+    await pressButton(/^Mirror\./);
+    await pressButton('Send');
+    await waitForReplies();
+  }
+
+  it('opens no crisis sheet for what happened in the dream', async () => {
+    await sendOpeningMessage('A voice called. I tried to kill myself.', 'Crossing over');
+
+    expect(screen.queryByText(CRISIS_SHEET_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('opens the crisis sheet for a statement in the association', async () => {
+    await sendOpeningMessage('A voice called.', 'I tried to kill myself.');
+
+    expect(screen.getByText(CRISIS_SHEET_TITLE)).toBeOnTheScreen();
+  });
 });
 
 it('offers help, and no way to the Paywall, at the limit after a crisis signal', async () => {
