@@ -1,5 +1,6 @@
 import { buildDream } from '@dev/factories';
 
+import { AssociationMergeError } from '../tags/AssociationMergeError';
 import { addTag, removeTag, renameTag } from '../tags/tagChanges';
 
 const tag = { kind: 'images', name: 'водата' } as const;
@@ -46,12 +47,12 @@ describe('in a dream with associations', () => {
     });
   });
 
-  it('keeps two associations apart when their joined text would exceed the limit', () => {
+  it('refuses to merge two associations whose joined text would exceed the limit', () => {
     const associations = { водата: 'а'.repeat(1000), вода: 'б'.repeat(1000) };
 
-    const changes = renameTag(buildDream({ associations }), tag, 'вода');
-
-    expect(changes.associations).toEqual(associations);
+    expect(() => renameTag(buildDream({ associations }), tag, 'вода')).toThrow(
+      AssociationMergeError,
+    );
   });
 
   it('leaves associations alone when a theme is renamed', () => {

@@ -6,7 +6,8 @@ import { useTranslation } from '@/i18n';
 import type { Tag } from '@/navigation/routes/dreams';
 import { collapseWhitespace } from '@/utils/normalizeText';
 
-import { getLengthError, MAX_TAG_LENGTH } from '../dreamLimits';
+import { getLengthError, MAX_ASSOCIATION_LENGTH, MAX_TAG_LENGTH } from '../dreamLimits';
+import { AssociationMergeError } from './AssociationMergeError';
 import { TagSuggestions } from './TagSuggestions';
 
 interface TagNameSheetProps {
@@ -29,7 +30,7 @@ export function TagNameSheet({
 }: TagNameSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showError } = useToasts();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
     mode: 'onChange',
     defaultValues: { name: tag.name },
   });
@@ -37,8 +38,17 @@ export function TagNameSheet({
   const isNewTag = tag.name === '';
 
   const submitName = handleSubmit(({ name }) =>
-    onSave(collapseWhitespace(name)).then(onClose, showError),
+    onSave(collapseWhitespace(name)).then(onClose, showFailure),
   );
+
+  function showFailure(error: unknown): void {
+    if (error instanceof AssociationMergeError) {
+      const values = { title: error.dreamTitle, maxLength: MAX_ASSOCIATION_LENGTH };
+      setError('name', { message: t('dreams.errors.mergeTooLong', values) });
+    } else {
+      showError(error);
+    }
+  }
 
   function validateName(name: string): string | undefined {
     return name.trim() === ''

@@ -5,6 +5,8 @@ import type { Dream } from '@/types/entities';
 import { countCodePoints } from '@/utils/codePoints';
 
 import { MAX_ASSOCIATION_LENGTH } from '../dreamLimits';
+import { getDreamTitle } from '../getDreamTitle';
+import { AssociationMergeError } from './AssociationMergeError';
 import { deduplicateNames, isSameName } from './tagNames';
 
 export function addTag(dream: Dream, { kind, name }: Tag): Partial<Dream> {
@@ -25,7 +27,7 @@ export function removeTag(dream: Dream, { kind, name }: Tag): Partial<Dream> {
 export function renameTag(dream: Dream, tag: Tag, newName: string): Partial<Dream> {
   const changes = replaceTagName(dream, tag, newName);
   return tag.kind === 'images'
-    ? { ...changes, associations: renameAssociation(dream.associations, tag.name, newName) }
+    ? { ...changes, associations: renameAssociation(dream, tag.name, newName) }
     : changes;
 }
 
@@ -42,23 +44,16 @@ function replaceTagName(dream: Dream, { kind, name }: Tag, newName: string): Par
   };
 }
 
-/**
- * If both names have an association, their texts are joined. If the joined text would exceed the
- * limit, both associations stay as they are.
- */
-function renameAssociation(
-  associations: Dream['associations'],
-  name: string,
-  newName: string,
-): Dream['associations'] {
+/** Joins the texts if both names have one. Throws an `AssociationMergeError` if they do not fit. */
+function renameAssociation(dream: Dream, name: string, newName: string): Dream['associations'] {
   const isMatch = (image: string): boolean => isSameName(image, name) || isSameName(image, newName);
-  const entries = Object.entries(associations);
-  const joinedText = entries
+  const entries = Object.entries(dream.associations);
+  const texts = entries
     .filter(([image, text]) => isMatch(image) && text !== '')
-    .map(([, text]) => text)
-    .join('\n\n');
-  if (countCodePoints(joinedText) > MAX_ASSOCIATION_LENGTH) {
-    return associations;
+    .map(([, text]) => text);
+  const joinedText = texts.join('\n\n');
+  if (texts.length > 1 && countCodePoints(joinedText) > MAX_ASSOCIATION_LENGTH) {
+    throw new AssociationMergeError(getDreamTitle(dream));
   }
   return Object.fromEntries(
     entries.map(([image, text]) => (isMatch(image) ? [newName, joinedText] : [image, text])),

@@ -6,7 +6,7 @@ import { buildDream } from '@dev/factories';
 import { freezeClock } from '@tests/support/clock';
 import { createTestDependencies } from '@tests/support/createTestDependencies';
 import { setNetworkConnected } from '@tests/support/deviceState';
-import { NARRATIVE_LABEL, renderDreamList } from '@tests/support/dreamSteps';
+import { listStoredDreams, NARRATIVE_LABEL, renderDreamList } from '@tests/support/dreamSteps';
 import { enterText, pressButton, pressControl } from '@tests/support/interactions';
 
 beforeEach(() => freezeClock(new Date(2026, 2, 30, 7)));
@@ -23,9 +23,10 @@ function stallAfterFirstPage(connection: SqlConnection): SqlConnection {
 }
 
 async function renderOfflinePatterns(dreams: Partial<Dream>[]) {
-  await renderDreamList({ journal: { dreams: dreams.map(buildDream) } });
+  const app = await renderDreamList({ journal: { dreams: dreams.map(buildDream) } });
   setNetworkConnected(false);
   await pressButton('Patterns');
+  return app;
 }
 
 it.each([
@@ -141,4 +142,33 @@ it('merges two forms by renaming one, also outside the period', async () => {
   await pressControl('radio', 'All time');
 
   expect(await screen.findByRole('heading', { name: '3 dreams' })).toBeOnTheScreen();
+});
+
+describe('a rename that would merge two associations beyond the length limit', () => {
+  const dreams: Partial<Dream>[] = [
+    { dreamDate: '2026-03-20', images: ['sea'] },
+    { title: 'The lake', associations: { sea: 'a'.repeat(1000), water: 'b'.repeat(1000) } },
+  ];
+
+  async function renameImage() {
+    const app = await renderOfflinePatterns(dreams);
+    await pressButton('sea: 2 dreams');
+    await pressButton('Rename in all dreams');
+    await enterText('Image', 'water');
+    await pressButton('Save');
+    return app;
+  }
+
+  it('names the dream to shorten', async () => {
+    await renameImage();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/“The lake”.*2,000/);
+  });
+
+  it('changes no dream', async () => {
+    const app = await renameImage();
+
+    await screen.findByRole('alert');
+    expect(await listStoredDreams(app)).toMatchObject(dreams);
+  });
 });
