@@ -55,16 +55,16 @@ export function useLockSetup(): () => Promise<void> {
       message: t(`lock.${getFallbackKind(settings)}.enableMessage`),
       submitLabel: t('lock.enable.submit'),
     };
-    const isEnabled = settings.keyRecord
-      ? await requestPassphrase(settings.keyRecord, options).then(
-          (key) => key && enableWithKey(key),
-        )
-      : await requestPassword(settings.passwordRecord, options).then(
-          (record) => record && enableWithPassword(record),
-        );
-    // Null means that the user cancelled.
-    if (isEnabled === false) {
-      showErrorMessage(t('lock.enable.failed'));
+    if (settings.keyRecord) {
+      const key = await requestPassphrase(settings.keyRecord, options);
+      if (key && !(await enableWithKey(key))) {
+        showErrorMessage(t('lock.enable.failed'));
+      }
+    } else {
+      const record = await requestPassword(settings.passwordRecord, options);
+      if (record && !(await enableWithPassword(record))) {
+        showErrorMessage(t('lock.enable.failed'));
+      }
     }
   }
 
