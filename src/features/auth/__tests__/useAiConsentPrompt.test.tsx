@@ -64,12 +64,13 @@ it("stores the provider's name with the consent", async () => {
 });
 
 it('keeps the draft unsent when the user declines', async () => {
-  const { sockets } = await renderWithConsent(null);
+  const { sockets, listStoredMessages } = await renderWithConsent(null);
   await sendMessage(MESSAGE);
 
   await pressButton('Not now');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue(MESSAGE);
+  expect(await listStoredMessages()).toEqual([]);
   expect(sockets).toEqual([]);
 });
 

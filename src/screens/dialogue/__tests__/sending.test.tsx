@@ -174,28 +174,3 @@ it('gets the reply over HTTP when the socket cannot open', async () => {
 
   expect(screen.getByText(FIRST_MIRROR_REPLY)).toBeOnTheScreen();
 });
-
-describe('without consent', () => {
-  const journal = { settings: { aiConsentProvider: null } };
-
-  it('sends the message once the user agrees', async () => {
-    await renderConversation({ journal });
-    await sendMessage('I said yes again');
-
-    await pressButton('I agree');
-    await waitForReplies();
-
-    expect(screen.getByText(FIRST_MIRROR_REPLY)).toBeOnTheScreen();
-  });
-
-  it('keeps the draft and sends nothing if the user declines', async () => {
-    const { sockets, listStoredMessages } = await renderConversation({ journal });
-    await sendMessage('I said yes again');
-
-    await pressButton('Not now');
-
-    expect(await listStoredMessages()).toEqual([]);
-    expect(sockets).toEqual([]);
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('I said yes again');
-  });
-});
