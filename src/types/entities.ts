@@ -93,7 +93,7 @@ export interface MemoryItem {
   sourceId: string | null;
   /** True for a narrative that may still describe a deleted item, and so is not sent. */
   isWithheld: boolean;
-  /** True for an accepted suggestion or generated narrative, also after an edit. */
+  /** True for an accepted suggestion, generated narrative or remembered reply, also if edited. */
   isAiGenerated: boolean;
   createdAt: string;
   updatedAt: string;
