@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -77,8 +78,8 @@ describe.each([
 
     await renderInput({ dependencies });
     await waitFor(() => expect(findLanguageTag).toHaveBeenCalledWith('en'));
-    // TanStack Query delivers the answer from a zero-delay timer.
-    await act(() => new Promise((resolve) => setTimeout(resolve)));
+    // Resolves after the notification that delivers the query's result.
+    await act(() => new Promise<void>((resolve) => notifyManager.schedule(resolve)));
 
     expect(screen.queryByLabelText('Dictate')).toBeNull();
   });
