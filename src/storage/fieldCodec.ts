@@ -9,13 +9,16 @@ import { FieldDecodeError, JournalLockedError } from './errors';
  */
 export const UNREADABLE_VALUE = '\uFDD0unreadable';
 
+// On iOS, expo-sqlite truncates a bound string at U+0000, which pasted text can contain.
+const NULL_CHARACTER_SUBSTITUTE = '\uFDD1';
+
 export const identityCodec: FieldCodec = {
-  encode: async (text) => text,
+  encode: async (text) => text.replaceAll('\0', NULL_CHARACTER_SUBSTITUTE),
   async decode(storedValue) {
     if (storedValue === UNREADABLE_VALUE) {
       throw new FieldDecodeError();
     }
-    return storedValue;
+    return storedValue.replaceAll(NULL_CHARACTER_SUBSTITUTE, '\0');
   },
 };
 
