@@ -16,7 +16,10 @@ export interface Palette {
   text: string;
   textSecondary: string;
   accent: string;
+  /** Lilac in the dark scheme too, where translucent gold turns brown. */
   accentTint: string;
+  /** Replaces `accent` as the fill of a disabled button, which is translucent. */
+  accentDisabled: string;
   onAccent: string;
   danger: string;
   dangerTint: string;
@@ -25,7 +28,7 @@ export interface Palette {
   persona: Record<PersonaId, string>;
 }
 
-/** Tints of the background disc. They are shared by both schemes: dark tints look grey on light. */
+/** The background disc and the glow of drawings. Both schemes share them: dark tints look grey. */
 export const glowColors: Record<PersonaId, string> = {
   mirror: '#5FB4F0',
   shadow: '#9B72FF',
@@ -46,7 +49,8 @@ const dark: Palette = {
   text: '#F5F1FF',
   textSecondary: '#C3BBDC',
   accent: '#F2C879',
-  accentTint: 'rgba(242, 200, 121, 0.14)',
+  accentTint: 'rgba(166, 132, 255, 0.2)',
+  accentDisabled: '#C0A8FF',
   onAccent: '#1A1240',
   danger: '#FF9C9C',
   dangerTint: 'rgba(255, 156, 156, 0.14)',
@@ -65,7 +69,7 @@ const light: Palette = {
   backgroundGradient: ['#F5F0FB', '#EDE2F5', '#F1DEE2'],
   star: '#8B6BBF',
   card: 'rgba(255, 255, 255, 0.8)',
-  border: 'rgba(42, 22, 80, 0.1)',
+  border: 'rgba(42, 22, 80, 0.14)',
   controlBorder: 'rgba(42, 22, 80, 0.5)',
   surface: '#FFFFFF',
   scrim: 'rgba(42, 22, 80, 0.45)',
@@ -74,6 +78,7 @@ const light: Palette = {
   textSecondary: '#5A4A7A',
   accent: '#55249A',
   accentTint: 'rgba(85, 36, 154, 0.09)',
+  accentDisabled: '#55249A',
   onAccent: '#FFFFFF',
   danger: '#B3261E',
   dangerTint: 'rgba(179, 38, 30, 0.06)',

@@ -36,7 +36,11 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { contentColor, ...containerColors } = getButtonAppearance(variant, colors);
+  const { contentColor, ...containerColors } = getButtonAppearance(
+    variant,
+    colors,
+    disabled || isLoading,
+  );
   return (
     <PressableScale
       aria-label={accessibilityLabel}

@@ -25,7 +25,8 @@ export function IconButton({
   iconColor,
   disabled,
 }: IconButtonProps): ReactNode {
-  const { contentColor, ...containerColors } = getButtonAppearance(variant, useTheme().colors);
+  const { colors } = useTheme();
+  const { contentColor, ...containerColors } = getButtonAppearance(variant, colors, disabled);
   return (
     <PressableScale
       aria-label={accessibilityLabel}

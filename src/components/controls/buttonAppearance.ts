@@ -10,14 +10,15 @@ interface ButtonAppearance {
   contentColor: TextColor;
 }
 
-export function getButtonAppearance(variant: ButtonVariant, colors: Palette): ButtonAppearance {
+export function getButtonAppearance(
+  variant: ButtonVariant,
+  colors: Palette,
+  isDisabled = false,
+): ButtonAppearance {
+  const fillColor = isDisabled ? colors.accentDisabled : colors.accent;
   switch (variant) {
     case 'primary':
-      return {
-        backgroundColor: colors.accent,
-        borderColor: colors.accent,
-        contentColor: 'onAccent',
-      };
+      return { backgroundColor: fillColor, borderColor: fillColor, contentColor: 'onAccent' };
     case 'secondary':
       return { backgroundColor: colors.card, borderColor: colors.border, contentColor: 'text' };
     case 'text':

@@ -8,6 +8,7 @@ type DrawingProps = PropsWithChildren<{
   size: number;
   color: string;
   strokeWidth?: number;
+  glowColor?: string;
   glowOpacity?: number;
 }>;
 
@@ -16,13 +17,14 @@ export function Drawing({
   size,
   color,
   strokeWidth = 1.5,
-  glowOpacity = 0.26,
+  glowColor = color,
+  glowOpacity = 0.3,
   children,
 }: DrawingProps): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Glow cx={50} cy={50} radius={50} color={color} opacity={glowOpacity} />
+        <Glow cx={50} cy={50} radius={50} color={glowColor} opacity={glowOpacity} />
         <G
           fill="none"
           stroke={color}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
-import { useTheme } from '@/theme';
+import { glowColors, useTheme } from '@/theme';
 
 import { Drawing } from './Drawing';
 
@@ -62,7 +62,11 @@ export function Illustration({ name }: { name: IllustrationName }): ReactNode {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   return (
-    <Drawing size={Math.min(MAX_SIZE, height / 4.5)} color={colors.accent} glowOpacity={0.18}>
+    <Drawing
+      size={Math.min(MAX_SIZE, height / 4.5)}
+      color={colors.accent}
+      glowColor={glowColors.shadow}
+    >
       {SHAPES[name]}
     </Drawing>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { useTheme } from '@/theme';
+import { glowColors, useTheme } from '@/theme';
 import type { PersonaId } from '@/types/entities';
 
 import { Drawing } from './Drawing';
@@ -38,7 +38,7 @@ interface PersonaEmblemProps {
 export function PersonaEmblem({ personaId, size }: PersonaEmblemProps): ReactNode {
   const color = useTheme().colors.persona[personaId];
   return (
-    <Drawing size={size} color={color}>
+    <Drawing size={size} color={color} glowColor={glowColors[personaId]}>
       {EMBLEM_RENDERERS[personaId](color)}
     </Drawing>
   );

@@ -41,7 +41,9 @@ export const SkyBackground = memo(function SkyBackground({
   return (
     <LinearGradient aria-hidden colors={colors.backgroundGradient} style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
-        <Glow cx="96%" cy={20} radius={250} color={discColor} opacity={0.2} />
+        {/* Without the violet below it, a warm tint turns brown on the dark sky. */}
+        <Glow cx="96%" cy={20} radius={380} color={glowColors.shadow} opacity={0.14} />
+        <Glow cx="96%" cy={20} radius={220} color={discColor} opacity={0.18} />
         <Circle cx="96%" cy={20} r={124} fill={discColor} opacity={0.045} />
         {hasStars &&
           STARS.map(([xPercent, yPercent, radius], index) => (

@@ -26,5 +26,5 @@ export function BlurBackground({ isOpaque }: { isOpaque: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sky: { flex: 1, opacity: 0.45 },
+  sky: { flex: 1, opacity: 0.7 },
 });

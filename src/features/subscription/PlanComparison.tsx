@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, ThemedText } from '@/components';
 import { useAccount } from '@/contexts/SessionContext';
 import { useTranslation, type Translate } from '@/i18n';
-import { spacing, useTheme } from '@/theme';
+import { radii, spacing, useTheme } from '@/theme';
 import type { ApiSchemas } from '@/types/api';
 
 type DescribeLimit = (limits: ApiSchemas['PlanLimits'], t: Translate) => string;
@@ -36,7 +36,12 @@ export function PlanComparison(): ReactNode {
   ];
   return (
     <Card style={styles.table}>
-      <View style={[styles.premiumColumn, { backgroundColor: colors.accentTint }]} />
+      <View
+        style={[
+          styles.premiumColumn,
+          { backgroundColor: colors.accentTint, borderColor: colors.accent },
+        ]}
+      />
       <View aria-hidden style={styles.row}>
         <ThemedText variant="label" color="textSecondary" style={styles.cell}>
           {t('subscription.comparison.free')}
@@ -67,7 +72,15 @@ export function PlanComparison(): ReactNode {
 
 const styles = StyleSheet.create({
   table: { gap: 0, padding: 0, overflow: 'hidden' },
-  premiumColumn: { position: 'absolute', top: 0, bottom: 0, right: 0, width: '50%' },
+  premiumColumn: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width: '50%',
+    borderRadius: radii.card - 1,
+    borderWidth: 1,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   divider: { borderTopWidth: 1 },
   cell: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
