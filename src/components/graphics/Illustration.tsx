@@ -8,6 +8,9 @@ import { Drawing } from './Drawing';
 
 const MAX_SIZE = 176;
 
+// With round line caps, each of these segments is a dot.
+const STARS_PATH = 'M9 34h.1M20 12h.1M84 9h.1M94 42h.1M88 80h.1M6 72h.1';
+
 const SHAPES = {
   voices: (
     <>
@@ -67,6 +70,7 @@ export function Illustration({ name }: { name: IllustrationName }): ReactNode {
       color={colors.accent}
       glowColor={glowColors.shadow}
     >
+      <Path d={STARS_PATH} stroke={colors.star} opacity={0.7} />
       {SHAPES[name]}
     </Drawing>
   );

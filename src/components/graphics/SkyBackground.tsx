@@ -8,21 +8,22 @@ import type { PersonaId } from '@/types/entities';
 
 import { Glow } from './Glow';
 
+// Only along the edges: behind a translucent card, a star reads as a punctuation mark.
 const STARS: [xPercent: number, yPercent: number, radius: number][] = [
-  [2, 17, 0.8],
   [31, 1.5, 0.7],
-  [58, 4, 1],
-  [73, 2, 0.7],
+  [58, 2, 1],
+  [73, 1, 0.7],
   [97, 14, 1.1],
-  [86, 23, 0.7],
-  [17, 27, 0.9],
-  [3, 39, 1.1],
+  [2, 17, 0.8],
+  [98.5, 25, 0.7],
+  [1.5, 29, 0.7],
   [98, 37, 0.8],
+  [3, 39, 1.1],
+  [97.5, 49, 0.7],
   [2, 58, 0.7],
   [97, 61, 1],
-  [14, 72, 0.8],
-  [81, 75, 0.7],
-  [37, 81, 1],
+  [1.5, 71, 1],
+  [98, 77, 0.7],
   [3, 86, 0.8],
 ];
 
