@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { useScrollContentStyle } from './contentInset';
+import { useScrollDivider } from './useScrollDivider';
 import { ErrorState } from '../feedback/ErrorState';
 import { QueryBoundary } from '../feedback/QueryBoundary';
 
@@ -20,6 +21,7 @@ export function PagedList<Item extends { id: string }>({
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const contentStyle = useScrollContentStyle();
+  const dividerProps = useScrollDivider();
 
   function loadNextPage(): void {
     if (query.hasNextPage) {
@@ -38,6 +40,7 @@ export function PagedList<Item extends { id: string }>({
           ListFooterComponent={
             query.isFetchNextPageError ? <ErrorState onRetry={loadNextPage} /> : null
           }
+          {...dividerProps}
           {...listProps}
         />
       )}

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@/theme';
 
 import { useScrollContentStyle } from './contentInset';
+import { useScrollDivider } from './useScrollDivider';
 
 // Leaves room below the caret for the field's frame and its error.
 const CARET_MARGIN = 56;
@@ -25,6 +26,7 @@ export function ScrollContent({ footer, ref, children }: ScrollContentProps): Re
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const contentStyle = useScrollContentStyle();
+  const dividerProps = useScrollDivider();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
@@ -33,6 +35,7 @@ export function ScrollContent({ footer, ref, children }: ScrollContentProps): Re
         bottomOffset={(footer ? footerHeight : 0) + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.content]}
+        {...dividerProps}
       >
         {children}
       </KeyboardAwareScrollView>

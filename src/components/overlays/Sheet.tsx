@@ -9,6 +9,7 @@ import { useTranslation } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { IconButton } from '../controls/IconButton';
+import { useScrollDivider } from '../layout/useScrollDivider';
 import { ThemedText } from '../ThemedText';
 import { Overlay } from './Overlay';
 
@@ -21,6 +22,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(SLIDE_DISTANCE);
+  const dividerProps = useScrollDivider();
   useAnnouncement(title);
   return (
     <Overlay accessibilityLabel={title} justifyContent="flex-end" onDismiss={onClose}>
@@ -34,7 +36,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
+          {...dividerProps}
+          style={[dividerProps.style, styles.scrollView]}
           contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xl }]}
         >
           {children}

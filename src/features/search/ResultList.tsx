@@ -7,6 +7,7 @@ import {
   ProgressBar,
   ThemedText,
   useScrollContentStyle,
+  useScrollDivider,
 } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
@@ -33,6 +34,7 @@ export function ResultList({
 }: ResultListProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
+  const dividerProps = useScrollDivider();
   const [search, state] = useJournalSearch(query, filter, changeCount);
   const { status, results, progressPercent } = state;
   const isScanning = status === 'scanning';
@@ -65,6 +67,7 @@ export function ResultList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
+        {...dividerProps}
         ListEmptyComponent={
           status === 'complete' ? (
             <EmptyState

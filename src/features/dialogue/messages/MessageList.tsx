@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import { useMessagesQuery } from '@/queries/messages';
 import { hasErrorCode } from '@/services/ApiError';
 import type { ConversationSummary } from '@/storage/conversationSummaries';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 import type { Message } from '@/types/entities';
 
 import { ConversationIntro } from './ConversationIntro';
@@ -31,6 +31,7 @@ export function MessageList({
   ...unsentActions
 }: MessageListProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [anchorId, setAnchorId] = useMessageAnchor(conversation, highlightedMessageId);
   const query = useMessagesQuery(conversation.id, anchorId);
   const pendingReply = usePendingReply(conversation.id);
@@ -82,7 +83,7 @@ export function MessageList({
   }
 
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, { borderColor: colors.border }]}>
       <QueryBoundary query={query}>
         {(messages) => (
           <InvertedList
@@ -113,7 +114,7 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  list: { flex: 1, borderTopWidth: 1 },
   laterButton: {
     alignSelf: 'flex-start',
     maxWidth: '70%',

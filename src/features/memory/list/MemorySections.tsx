@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SectionList } from 'react-native';
 
-import { useScrollContentStyle } from '@/components';
+import { useScrollContentStyle, useScrollDivider } from '@/components';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { useTranslation } from '@/i18n';
 import { useMemoryItemsQuery } from '@/queries/memoryItems';
@@ -25,6 +25,7 @@ interface MemorySectionsProps {
 export function MemorySections({ overview, isMemoryEnabled }: MemorySectionsProps): ReactNode {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
+  const dividerProps = useScrollDivider();
   const queries = {
     theme: useMemoryItemsQuery('theme'),
     question: useMemoryItemsQuery('question'),
@@ -47,6 +48,7 @@ export function MemorySections({ overview, isMemoryEnabled }: MemorySectionsProp
       initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={contentStyle}
+      {...dividerProps}
       ListHeaderComponent={<MemoryToggle isMemoryEnabled={isMemoryEnabled} />}
       renderSectionHeader={({ section: { kind } }) => (
         <SectionHeading icon={KIND_ICONS[kind]} title={t(`memory.kinds.${kind}.section`)} />
