@@ -1,11 +1,11 @@
 export { ActionRow } from './controls/ActionRow';
 export { Button } from './controls/Button';
 export { Chip } from './controls/Chip';
-export { ChipGroup } from './controls/ChipGroup';
 export { FormField } from './controls/FormField';
 export { IconButton } from './controls/IconButton';
 export { PressableScale } from './controls/PressableScale';
 export { RowContent } from './controls/RowContent';
+export { SegmentedControl } from './controls/SegmentedControl';
 export { TextField } from './controls/TextField';
 export { ThemedTextInput } from './controls/ThemedTextInput';
 export { ToggleRow } from './controls/ToggleRow';

@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n';
 import { CodeForm } from './code/CodeForm';
 import { CurrentPasswordField } from './form/CurrentPasswordField';
 import { SubmitButton } from './form/SubmitButton';
-import { SignInMethodChips } from './SignInMethodChips';
+import { SignInMethodControl } from './SignInMethodControl';
 import { useSignIn } from './useSignIn';
 import { useSignInForm } from './useSignInForm';
 
@@ -37,7 +37,7 @@ export function SignInSheet({ onClose }: { onClose: (hasToken: boolean) => void 
   return (
     <Sheet title={t('auth.signInAgain.title')} onClose={() => onClose(false)}>
       <ThemedText color="textSecondary">{t('auth.signInAgain.message', { email })}</ThemedText>
-      <SignInMethodChips form={form} />
+      <SignInMethodControl form={form} />
       {form.method === 'password' && (
         <CurrentPasswordField
           control={form.control}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChipGroup } from '@/components';
+import { Chip } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -33,19 +33,22 @@ export function FilterChips({ value, onChange }: FilterChipsProps): ReactNode {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.content}
     >
-      <ChipGroup
-        accessibilityLabel={t('search.filtersLabel')}
-        options={FILTERS.map((filter) => ({ value: filter, label: t(`search.filters.${filter}`) }))}
-        value={value}
-        onChange={onChange}
-      />
+      <View role="radiogroup" aria-label={t('search.filtersLabel')} style={styles.chips}>
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={t(`search.filters.${filter}`)}
+            isSelected={filter === value}
+            onPress={() => onChange(filter)}
+          />
+        ))}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: spacing.gutter },
+  chips: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, RowContent, useToasts } from '@/components';
+import { RowContent, SegmentedControl, useToasts } from '@/components';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
@@ -17,7 +17,7 @@ export function ThemeRow(): ReactNode {
     <>
       <RowContent icon="sun" label={t('settings.theme.label')} />
       <View style={styles.options}>
-        <ChipGroup
+        <SegmentedControl
           accessibilityLabel={t('settings.theme.label')}
           options={THEME_PREFERENCES.map((value) => ({
             value,
@@ -32,10 +32,5 @@ export function ThemeRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Aligned with the row's label.
-  options: {
-    marginTop: -spacing.sm,
-    marginBottom: spacing.sm,
-    marginLeft: spacing.lg + spacing.xxl,
-  },
+  options: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, FormHeading, Screen, ScrollContent } from '@/components';
 import { CurrentPasswordField } from '@/features/auth/form/CurrentPasswordField';
 import { EmailField } from '@/features/auth/form/EmailField';
 import { SubmitButton } from '@/features/auth/form/SubmitButton';
-import { SignInMethodChips } from '@/features/auth/SignInMethodChips';
+import { SignInMethodControl } from '@/features/auth/SignInMethodControl';
 import { TermsNotice } from '@/features/auth/TermsNotice';
 import { useSignInForm } from '@/features/auth/useSignInForm';
 import { CrisisButton } from '@/features/safety/CrisisButton';
@@ -37,9 +37,7 @@ export function SignInScreen({ navigation }: SignedOutRouteProps<'SignIn'>): Rea
           title={t('auth.signIn.title')}
           message={t('auth.signIn.message')}
         />
-        <View style={styles.methods}>
-          <SignInMethodChips form={form} />
-        </View>
+        <SignInMethodControl form={form} />
         <EmailField
           control={form.control}
           hint={hasPasswordField ? undefined : t('auth.signIn.codeHint')}
@@ -74,7 +72,3 @@ export function SignInScreen({ navigation }: SignedOutRouteProps<'SignIn'>): Rea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  methods: { alignSelf: 'center', maxWidth: '100%' },
-});

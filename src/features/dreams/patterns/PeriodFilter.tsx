@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, ProgressBar, QueryBoundary, ThemedText } from '@/components';
+import { ProgressBar, QueryBoundary, SegmentedControl, ThemedText } from '@/components';
 import { useTranslation } from '@/i18n';
 import type { PatternPeriod } from '@/navigation/routes/dreams';
 import { useTaggedDreamsQuery } from '@/queries/dreams';
@@ -21,26 +21,20 @@ interface PeriodFilterProps extends PeriodDreamsProps {
   onChange: (period: PatternPeriod) => void;
 }
 
-/** The period chips, above content that is computed from the dreams of the selected period. */
+/** The choice of period, above content that is computed from the dreams of the selected period. */
 export function PeriodFilter({ period, onChange, children }: PeriodFilterProps): ReactNode {
   const { t } = useTranslation();
   const options = PERIODS.map((value) => ({ value, label: t(`patterns.periods.${value}`) }));
   return (
     <>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipBar}
-        contentContainerStyle={styles.chips}
-      >
-        <ChipGroup
+      <View style={styles.periods}>
+        <SegmentedControl
           accessibilityLabel={t('patterns.period')}
           options={options}
           value={period}
           onChange={onChange}
         />
-      </ScrollView>
+      </View>
       <PeriodDreams key={period} period={period}>
         {children}
       </PeriodDreams>
@@ -66,7 +60,6 @@ function PeriodDreams({ period, children }: PeriodDreamsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chipBar: { flexGrow: 0, flexShrink: 0 },
-  chips: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  periods: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   progress: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xxl },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { StyleProp, TextStyle } from 'react-native';
 
-import { ChipGroup, FormField } from '@/components';
+import { FormField, SegmentedControl } from '@/components';
 import { useTranslation } from '@/i18n';
 import { useCurrentNarrativeQuery } from '@/queries/memoryItems';
 import type { MemoryItem } from '@/types/entities';
@@ -45,7 +45,7 @@ export function MemoryItemFields({
 
   return (
     <>
-      <ChipGroup
+      <SegmentedControl
         accessibilityLabel={t('memory.form.kind')}
         options={kinds.map((value) => ({ value, label: t(`memory.kinds.${value}.name`) }))}
         value={kind}

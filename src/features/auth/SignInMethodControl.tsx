@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { ChipGroup } from '@/components';
+import { SegmentedControl } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import { SIGN_IN_METHODS, type SignInForm } from './useSignInForm';
 
-export function SignInMethodChips({ form }: { form: SignInForm }): ReactNode {
+export function SignInMethodControl({ form }: { form: SignInForm }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ChipGroup
+    <SegmentedControl
       accessibilityLabel={t('auth.signIn.methodLabel')}
       options={SIGN_IN_METHODS.map((value) => ({ value, label: t(`auth.signIn.method.${value}`) }))}
       value={form.method}
