@@ -32,6 +32,7 @@ export { RowGroup } from './layout/RowGroup';
 export { Screen } from './layout/Screen';
 export { ScrollContent } from './layout/ScrollContent';
 export { TabScreen } from './layout/TabScreen';
+export { useIsShortScreen } from './layout/useIsShortScreen';
 export { useScrollDivider } from './layout/useScrollDivider';
 export { MarkdownText } from './MarkdownText';
 export { ConfirmationDialog } from './overlays/ConfirmationDialog';

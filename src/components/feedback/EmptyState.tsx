@@ -31,7 +31,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
   action: { marginTop: spacing.md },
 });

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
 import { glowColors, useTheme } from '@/theme';
 
 import { Drawing } from './Drawing';
+import { useIsShortScreen } from '../layout/useIsShortScreen';
 
-const MAX_SIZE = 176;
+const REGULAR_SIZE = 176;
+const SHORT_SCREEN_SIZE = 108;
 
 // With round line caps, each of these segments is a dot.
 const STARS_PATH = 'M9 34h.1M20 12h.1M84 9h.1M94 42h.1M88 80h.1M6 72h.1';
@@ -63,13 +64,9 @@ export type IllustrationName = keyof typeof SHAPES;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactNode {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const size = useIsShortScreen() ? SHORT_SCREEN_SIZE : REGULAR_SIZE;
   return (
-    <Drawing
-      size={Math.min(MAX_SIZE, height / 4.5)}
-      color={colors.accent}
-      glowColor={glowColors.shadow}
-    >
+    <Drawing size={size} color={colors.accent} glowColor={glowColors.shadow}>
       <Path d={STARS_PATH} stroke={colors.star} opacity={0.7} />
       {SHAPES[name]}
     </Drawing>

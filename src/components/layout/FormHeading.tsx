@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from '../graphics/Icon';
 import { ThemedText } from '../ThemedText';
-
-// On a shorter screen the icon would push the first field under the keyboard.
-const MIN_SCREEN_HEIGHT_FOR_ICON = 700;
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface FormHeadingProps {
   icon: IconName;
@@ -17,10 +15,11 @@ interface FormHeadingProps {
 
 export function FormHeading({ icon, title, message }: FormHeadingProps): ReactNode {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.heading}>
-      {height >= MIN_SCREEN_HEIGHT_FOR_ICON && (
+      {/* On a short screen the icon would push the first field under the keyboard. */}
+      {!isShortScreen && (
         <View style={[styles.ring, { borderColor: colors.border }]}>
           <View style={[styles.disc, { backgroundColor: colors.accentTint }]}>
             <Icon name={icon} size={24} color="accent" />

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 import type { PersonaId } from '@/types/entities';
 
-import { Button, type ButtonAction } from '../controls/Button';
+import type { ButtonAction } from '../controls/Button';
+import { FloatingActionButton } from '../controls/FloatingActionButton';
 import { ThemedText } from '../ThemedText';
 import { FloatingControlsHeightContext, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from './contentInset';
 import { Screen } from './Screen';
@@ -66,7 +67,7 @@ export function TabScreen({
           onLayout={({ nativeEvent }) => setActionHeight(nativeEvent.layout.height)}
           style={[styles.primaryAction, { bottom: bottom + TAB_BAR_CLEARANCE }]}
         >
-          <Button {...primaryAction} style={{ boxShadow: `0 6px 20px ${colors.shadow}` }} />
+          <FloatingActionButton {...primaryAction} />
         </View>
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Icon, PersonaEmblem, ThemedText } from '@/components';
+import { Button, Card, Icon, PersonaEmblem, ThemedText, useIsShortScreen } from '@/components';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
 import type { Conversation } from '@/types/entities';
@@ -10,7 +10,6 @@ import { AiNotice } from './AiNotice';
 import { useSourceLink } from '../useSourceLink';
 
 const QUESTION_KEYS = ['first', 'second', 'third'] as const;
-const MIN_WINDOW_HEIGHT_FOR_EMBLEM = 700;
 
 interface ConversationIntroProps {
   conversation: Conversation;
@@ -25,7 +24,7 @@ export function ConversationIntro({
   onChooseQuestion,
 }: ConversationIntroProps): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const sourceLink = useSourceLink(conversation);
   const { personaId } = conversation;
   const isNew = isEmpty && conversation.status === 'active';
@@ -34,9 +33,7 @@ export function ConversationIntro({
     <View style={styles.intro}>
       {isNew && (
         <View style={styles.persona}>
-          {height >= MIN_WINDOW_HEIGHT_FOR_EMBLEM && (
-            <PersonaEmblem personaId={personaId} size={152} />
-          )}
+          {!isShortScreen && <PersonaEmblem personaId={personaId} size={152} />}
           <ThemedText variant="heading" align="center">
             {t(`personas.${personaId}.description`)}
           </ThemedText>

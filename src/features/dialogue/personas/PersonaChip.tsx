@@ -28,7 +28,8 @@ export function PersonaChip({ conversation }: { conversation: Conversation }): R
         maxFontSizeMultiplier={1.3}
         style={styles.name}
       >
-        {persona}
+        {/* The zero-width space lets "Anima/Animus" wrap. */}
+        {persona.replace('/', '/\u200b')}
       </ThemedText>
     </>
   );
