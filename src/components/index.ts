@@ -27,6 +27,7 @@ export { PersonaEmblem } from './graphics/PersonaEmblem';
 export { Card } from './layout/Card';
 export { TAB_BAR_HEIGHT, TAB_BAR_MARGIN, useScrollContentStyle } from './layout/contentInset';
 export { FormHeading } from './layout/FormHeading';
+export { ListQueryBoundary } from './layout/ListQueryBoundary';
 export { PagedList } from './layout/PagedList';
 export { RowGroup } from './layout/RowGroup';
 export { Screen } from './layout/Screen';

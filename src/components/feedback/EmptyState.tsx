@@ -10,16 +10,27 @@ import { ThemedText } from '../ThemedText';
 interface EmptyStateProps {
   illustration: IllustrationName;
   message: string;
+  description?: string;
   action?: ButtonAction;
 }
 
-export function EmptyState({ illustration, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  illustration,
+  message,
+  description,
+  action,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       <Illustration name={illustration} />
       <ThemedText variant="heading" align="center">
         {message}
       </ThemedText>
+      {description !== undefined && (
+        <ThemedText color="textSecondary" align="center">
+          {description}
+        </ThemedText>
+      )}
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

@@ -17,7 +17,8 @@ export function ErrorState({
   return (
     <EmptyState
       illustration="cloud"
-      message={t(messageKey)}
+      message={t('errors.title')}
+      description={t(messageKey)}
       action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: onRetry }}
     />
   );

@@ -6,7 +6,7 @@ import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 
-interface QueryBoundaryProps<Data> {
+export interface QueryBoundaryProps<Data> {
   query: { data: Data | null | undefined; isError: boolean; refetch: () => unknown };
   children: (data: Data) => ReactNode;
 }

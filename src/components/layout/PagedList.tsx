@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { useScrollContentStyle } from './contentInset';
+import { ListQueryBoundary } from './ListQueryBoundary';
 import { useScrollDivider } from './useScrollDivider';
 import { ErrorState } from '../feedback/ErrorState';
-import { QueryBoundary } from '../feedback/QueryBoundary';
 
 interface PagedListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -30,7 +30,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <QueryBoundary query={query}>
+    <ListQueryBoundary query={query}>
       {(items) => (
         <FlatList
           data={items}
@@ -44,6 +44,6 @@ export function PagedList<Item extends { id: string }>({
           {...listProps}
         />
       )}
-    </QueryBoundary>
+    </ListQueryBoundary>
   );
 }

@@ -21,7 +21,7 @@ export function DreamListScreen(): ReactNode {
       title={t('common.tabs.DreamList')}
       subtitle={t('dreams.list.subtitle')}
       tint="mirror"
-      primaryAction={dreams.data?.length === 0 ? undefined : recordAction}
+      primaryAction={dreams.data?.length ? recordAction : undefined}
       actions={
         <>
           <IconButton

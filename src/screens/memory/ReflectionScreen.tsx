@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { EmptyState, QueryBoundary, ScrollContent, TabScreen } from '@/components';
+import { EmptyState, ListQueryBoundary, ScrollContent, TabScreen } from '@/components';
 import { MemorySections } from '@/features/memory/list/MemorySections';
 import { useMemoryOverviewQuery } from '@/features/memory/list/useMemoryOverviewQuery';
 import { MemoryToggle } from '@/features/memory/MemoryToggle';
@@ -30,9 +30,9 @@ export function ReflectionScreen(): ReactNode {
       actions={<SearchButton />}
       primaryAction={overviewQuery.data?.hasContent ? addAction : undefined}
     >
-      <QueryBoundary query={settingsQuery}>
+      <ListQueryBoundary query={settingsQuery}>
         {({ memoryEnabled }) => (
-          <QueryBoundary query={overviewQuery}>
+          <ListQueryBoundary query={overviewQuery}>
             {(overview) =>
               overview.hasContent ? (
                 <MemorySections overview={overview} isMemoryEnabled={memoryEnabled} />
@@ -47,9 +47,9 @@ export function ReflectionScreen(): ReactNode {
                 </ScrollContent>
               )
             }
-          </QueryBoundary>
+          </ListQueryBoundary>
         )}
-      </QueryBoundary>
+      </ListQueryBoundary>
     </TabScreen>
   );
 }

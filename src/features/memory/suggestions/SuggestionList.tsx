@@ -28,7 +28,8 @@ export function SuggestionList({ conversationId }: { conversationId: string }): 
     return (
       <EmptyState
         illustration="cloud"
-        message={getErrorMessage(error, t)}
+        message={t('errors.title')}
+        description={getErrorMessage(error, t)}
         action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: retryRequest }}
       />
     );
