@@ -20,6 +20,7 @@ export { ProgressBar } from './feedback/ProgressBar';
 export { QueryBoundary } from './feedback/QueryBoundary';
 export { RenderErrorBoundary } from './feedback/RenderErrorBoundary';
 export { RestoredDraftNotice } from './feedback/RestoredDraftNotice';
+export { UnreadableText } from './feedback/UnreadableText';
 export { EclipseMark } from './graphics/EclipseMark';
 export { Icon, type IconName } from './graphics/Icon';
 export { Illustration } from './graphics/Illustration';

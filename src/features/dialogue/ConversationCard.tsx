@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, PersonaEmblem, PressableScale, ThemedText } from '@/components';
+import {
+  Button,
+  Card,
+  PersonaEmblem,
+  PressableScale,
+  ThemedText,
+  UnreadableText,
+} from '@/components';
 import { useTranslation } from '@/i18n';
 import type { ConversationSummary } from '@/storage/conversationSummaries';
 import { spacing, useTheme } from '@/theme';
@@ -42,9 +49,11 @@ export const ConversationCard = memo(function ConversationCard({
               {details.filter(Boolean).join(' · ')}
             </ThemedText>
           </View>
-          <ThemedText numberOfLines={2}>
-            {conversation.isUnreadable ? t('common.unreadable') : conversation.title}
-          </ThemedText>
+          {conversation.isUnreadable ? (
+            <UnreadableText />
+          ) : (
+            <ThemedText numberOfLines={2}>{conversation.title}</ThemedText>
+          )}
         </View>
       </PressableScale>
       {canOfferReflection && <ReflectionButton conversation={conversation} />}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { MarkdownText, ThemedText } from '@/components';
+import { MarkdownText, ThemedText, UnreadableText } from '@/components';
 import { InlineLink } from '@/components/controls/InlineLink';
 import { useTranslation } from '@/i18n';
 import type { MemoryItem, Stored } from '@/types/entities';
@@ -14,7 +14,7 @@ export function MemoryItemText({ item }: { item: Stored<MemoryItem> }): ReactNod
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (item.isUnreadable) {
-    return <ThemedText color="textSecondary">{t('common.unreadable')}</ThemedText>;
+    return <UnreadableText />;
   }
   const length = countCodePoints(item.text);
   const isCollapsible = length > MAX_COLLAPSED_LENGTH;

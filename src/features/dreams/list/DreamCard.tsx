@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ThemedText } from '@/components';
+import { Card, ThemedText, UnreadableText } from '@/components';
 import { BadgeList } from '@/components/Badge';
 import { useTranslation } from '@/i18n';
 import { spacing } from '@/theme';
@@ -36,9 +36,13 @@ export const DreamCard = memo(function DreamCard({ dream }: { dream: Stored<Drea
         <MoodIcon mood={dream.mood} size={18} />
       </View>
       <View style={styles.texts}>
-        <ThemedText variant="heading" numberOfLines={3}>
-          {title}
-        </ThemedText>
+        {dream.isUnreadable ? (
+          <UnreadableText />
+        ) : (
+          <ThemedText variant="heading" numberOfLines={3}>
+            {title}
+          </ThemedText>
+        )}
         {dream.title !== '' && (
           <ThemedText variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {truncateText(dream.narrative, EXCERPT_LENGTH)}
