@@ -10,8 +10,8 @@ import { radii, spacing, useTheme } from '@/theme';
 import { Icon } from '../graphics/Icon';
 import { ThemedText } from '../ThemedText';
 
-// Below the header, so that a toast hides neither the crisis button nor a composer.
-const TOP_OFFSET = 72;
+// Below the header's buttons, so that a toast hides neither the crisis button nor a composer.
+const TOP_OFFSET = 60;
 
 export interface ToastProps {
   message: string;
@@ -23,15 +23,16 @@ export function Toast({ message, isError }: ToastProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(-spacing.md);
   useAnnouncement(message);
+  const tone = isError ? 'danger' : 'accent';
   const themeStyle = {
     top: top + TOP_OFFSET,
     backgroundColor: colors.surface,
-    borderColor: colors.border,
+    borderColor: colors[tone],
     boxShadow: `0 6px 20px ${colors.shadow}`,
   };
   return (
     <Animated.View style={[styles.toast, themeStyle, entranceStyle]}>
-      <Icon name={isError ? 'alert-circle' : 'check'} color={isError ? 'danger' : 'accent'} />
+      <Icon name={isError ? 'alert-circle' : 'check'} color={tone} />
       <ThemedText role="alert" variant="bodySmall" style={styles.message}>
         {message}
       </ThemedText>
@@ -47,7 +48,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     pointerEvents: 'none',

@@ -66,7 +66,11 @@ export function Composer({ ref, conversation, initialText, sender }: ComposerPro
           editable={!isOffline}
           value={text}
           onChangeText={changeText}
-          style={[styles.input, { maxHeight: height * MAX_INPUT_HEIGHT_FRACTION }]}
+          style={[
+            styles.input,
+            isOffline && styles.disabledInput,
+            { maxHeight: height * MAX_INPUT_HEIGHT_FRACTION },
+          ]}
         />
         <DictationButton value={text} onChangeText={changeText} disabled={isOffline} />
         {/* Enabled offline and during a reply, so a stop command or crisis phrase still acts. */}
@@ -98,4 +102,5 @@ const styles = StyleSheet.create({
     paddingTop: 11,
     paddingBottom: 11,
   },
+  disabledInput: { opacity: 0.7 },
 });
