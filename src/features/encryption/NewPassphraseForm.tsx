@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, FormField } from '@/components';
+import { Button, FormField, FormHeading, ScrollContent } from '@/components';
 import { useTranslation } from '@/i18n';
 
 import {
@@ -32,7 +32,20 @@ export function NewPassphraseForm({ action, onSuccess }: NewPassphraseFormProps)
 
   // Autofill is off, because a password manager would save this over the account's password.
   return (
-    <>
+    <ScrollContent
+      footer={
+        <Button
+          label={t(`encryption.${action}.submit`)}
+          disabled={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormHeading
+        icon="key"
+        title={t(`encryption.${action}.title`)}
+        message={t('encryption.form.message')}
+      />
       <FormField
         isSecret
         control={control}
@@ -62,11 +75,6 @@ export function NewPassphraseForm({ action, onSuccess }: NewPassphraseFormProps)
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
-      <Button
-        label={t(`encryption.${action}.submit`)}
-        disabled={formState.isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    </ScrollContent>
   );
 }
