@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactNode {
           <ThemeRow />
         </RowGroup>
         <ReminderSection />
-        <RowGroup title={t('settings.groups.privacy')}>
+        <RowGroup title={t('settings.groups.privacy')} footnote={t('settings.privacyFootnote')}>
           <PasswordRow />
           <BiometricLockRow />
           <EncryptionRow />
