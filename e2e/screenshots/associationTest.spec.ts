@@ -85,3 +85,12 @@ test('word test history and result', async ({ app, appLocale, page, t }) => {
   await page.getByRole('button', { name: t('associationTest.note.edit') }).click();
   await app.captureScreen('association-note');
 });
+
+test('a result without flagged words', async ({ app, appLocale, page, t }) => {
+  const answers = RESPONSES.map((_, index) => ({ latencyMs: index % 3 === 0 ? 1100 : 1800 }));
+  await app.openSignedInApp({ journal: buildAssociationJournal({ locale: appLocale, answers }) });
+  await app.openTab('AssociationHistory');
+  await page.getByText(t('associationTest.result.noFlags')).click();
+  await page.getByText(t('associationTest.result.noFlagsHint')).waitFor();
+  await app.captureScreen('association-no-flags');
+});

@@ -22,6 +22,12 @@ test('first run', async ({ app, page, t }) => {
   await app.pressButton('common.continue');
   await app.enterText('auth.fields.email', email);
   await app.captureScreen('auth-sign-in');
+
+  await page.context().setOffline(true);
+  await page.getByText(t('errors.needsConnection')).waitFor();
+  await app.captureScreen('auth-sign-in-offline');
+  await page.context().setOffline(false);
+
   await page.getByRole('radio', { name: t('auth.signIn.method.password') }).click();
   await app.enterText('auth.fields.password', 'a wrong password');
   await app.pressButton('auth.signIn.submit.password');

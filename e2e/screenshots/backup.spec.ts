@@ -56,17 +56,19 @@ test('restore progress', async ({ app, page, t }) => {
   await app.captureScreen('restore-progress');
 });
 
-test('a journal that does not open', async ({ app, page, t }) => {
-  const interceptNextStatement = await interceptStatements(page);
-  await app.openSignedInApp();
-  await app.openTab('Settings');
-  await interceptNextStatement('journal_mode', 'reject');
-  await app.pressButton('backup.deletion.data.action');
-  await app.pressButton('backup.deletion.data.action');
-  await app.pressButton('common.close');
-  await page.getByText(t('errors.journalOpenFailed')).waitFor();
-  await app.captureScreen('journal-error');
-});
+for (const [fault, messageKey] of [
+  ['diskFull', 'errors.journalOpenFailed'],
+  ['damagedFile', 'errors.journalDamaged.message'],
+] as const) {
+  test(`a journal that does not open: ${fault}`, async ({ app, page, t }) => {
+    const interceptNextStatement = await interceptStatements(page);
+    await app.openSignedInApp();
+    await interceptNextStatement('journal_mode', fault);
+    await page.reload();
+    await page.getByText(t(messageKey)).waitFor();
+    await app.captureScreen(`journal-${fault}`);
+  });
+}
 
 test('export and deletion', async ({ app, page, t }) => {
   const { token } = await app.openSignedInApp();

@@ -96,6 +96,20 @@ test('holding a conversation', async ({ app, page, t }) => {
   await app.pressButton('dialogue.menu.end');
   await page.getByText(t('dialogue.ended.suggest')).waitFor();
   await app.captureScreen('dialogue-ended');
+
+  await app.pressButton('dialogue.menu.open');
+  await app.pressButton('dialogue.menu.delete');
+  await page.getByText(t('dialogue.deletion.message')).waitFor();
+  await app.captureScreen('dialogue-deletion');
+});
+
+test('a reply with the safety flag', async ({ app, page, t }) => {
+  await app.openSignedInApp({ journal });
+  await page.getByRole('button', { name: TITLE }).click();
+  await sendMessage(app, 'Everything feels far away. #crisis');
+  await app.pressButton('common.close');
+  await page.getByRole('button', { name: t('safety.findHelp') }).waitFor();
+  await app.captureScreen('dialogue-safety-flag');
 });
 
 test('a conversation that cannot send', async ({ app, page, t }) => {

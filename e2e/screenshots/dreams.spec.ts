@@ -46,6 +46,10 @@ test('dream editor', async ({ app, page, t }) => {
   await page.getByRole('radiogroup').waitFor();
   await app.captureScreen('dream-editor-empty');
 
+  await app.pressButton('dreams.editor.save');
+  await page.getByText(t('dreams.errors.narrativeRequired')).waitFor();
+  await app.captureScreen('dream-editor-required');
+
   await app.enterText('dreams.editor.narrative', 'A heron stood in the hallway, reading my post.');
   await app.pressButton('common.back');
   await page.getByText(t('dreams.editor.draftKept')).waitFor({ state: 'hidden' });
@@ -61,6 +65,20 @@ test('dream editor', async ({ app, page, t }) => {
   await page.getByText(t('dreams.errors.duplicateImage')).waitFor();
   await scrollToTop(page.getByText(t('dreams.tags.images.name'), { exact: true }).last());
   await app.captureScreen('dream-editor-associations');
+});
+
+test('editing and deleting a dream', async ({ app, page, t }) => {
+  await app.openSignedInApp({ journal: buildSampleJournal(new Date()) });
+  await app.openTab('DreamList');
+  await page.getByRole('button', { name: 'The room behind the pantry' }).click();
+  await app.pressButton('dreams.deletion.action');
+  await page.getByRole('checkbox', { name: t('memory.deletion.sourceItems') }).waitFor();
+  await app.captureScreen('dream-deletion');
+
+  await app.pressButton('common.cancel');
+  await app.pressButton('common.edit');
+  await scrollToTop(page.getByText(t('dreams.editor.title')));
+  await app.captureScreen('dream-editor-mood');
 });
 
 test('dream without associations', async ({ app, page, t }) => {
@@ -99,6 +117,18 @@ test('patterns without dreams', async ({ app, page, t }) => {
   await app.pressButton('patterns.title');
   await expect(page.getByText(t('patterns.emptyJournal'))).toBeVisible();
   await app.captureScreen('patterns-empty');
+});
+
+test('patterns without recent dreams', async ({ app, page, t }) => {
+  await app.openSignedInApp({ journal: { dreams: [buildDream({ dreamDate: '2020-03-15' })] } });
+  await app.openTab('DreamList');
+  await app.pressButton('patterns.title');
+  await page.getByText(t('patterns.emptyPeriod')).waitFor();
+  await app.captureScreen('patterns-empty-period');
+
+  await app.pressButton('patterns.showAllTime');
+  await page.getByText(t('patterns.images.empty')).waitFor();
+  await app.captureScreen('patterns-no-tags');
 });
 
 test('an interpretation offline and in progress', async ({ app, page, t }) => {

@@ -53,7 +53,7 @@ test('encryption settings', async ({ app, page, t }) => {
 test('a failed clean-up', async ({ app, page, t }) => {
   const interceptNextStatement = await interceptStatements(page);
   await app.openSignedInApp();
-  await interceptNextStatement('VACUUM', 'reject');
+  await interceptNextStatement('VACUUM', 'diskFull');
   await enableEncryption({ app, page, t });
   await app.pressButton('encryption.title');
   await expect(page.getByText(t('encryption.enable.success'))).toBeHidden();

@@ -10,7 +10,7 @@ test('settings', async ({ app, page, t }) => {
   await app.openTab('Settings');
   await page.getByRole('switch', { name: t('settings.aiConsent.label') }).waitFor();
   await app.captureScreen('settings');
-  for (const group of ['privacy', 'journal', 'help'] as const) {
+  for (const group of ['general', 'privacy', 'journal', 'help'] as const) {
     await page
       .getByRole('heading', { name: t(`settings.groups.${group}`), exact: true })
       .evaluate((heading) => heading.scrollIntoView());
@@ -33,6 +33,14 @@ test('settings', async ({ app, page, t }) => {
   await app.pressButton('settings.password.change.title');
   await app.enterText('settings.password.current', 'a lantern in the cellar');
   await app.captureScreen('settings-password');
+});
+
+test('setting a first password', async ({ app, page, t }) => {
+  await app.openSignedInApp();
+  await app.openTab('Settings');
+  await app.pressButton('settings.password.set.title');
+  await page.getByText(t('settings.password.set.message')).waitFor();
+  await app.captureScreen('settings-first-password');
 });
 
 test('expired sign-in', async ({ app, page }) => {

@@ -12,7 +12,7 @@ test('empty tabs', async ({ app, page }) => {
 
 for (const [state, fault, role, labelKey] of [
   ['loading', 'block', 'progressbar', 'common.loading'],
-  ['error', 'reject', 'button', 'common.retry'],
+  ['error', 'diskFull', 'button', 'common.retry'],
 ] as const) {
   test(`a tab's ${state} state`, async ({ app, page, t }) => {
     const interceptNextStatement = await interceptStatements(page);

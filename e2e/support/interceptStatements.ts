@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** `block` leaves the statement pending forever. */
-type Fault = 'reject' | 'block';
+type Fault = 'diskFull' | 'damagedFile' | 'block';
 
 /**
  * Call it before the app opens. The returned function applies `fault` to the next script that the
@@ -23,9 +23,12 @@ export async function interceptStatements(page: Page) {
               return executeSql(sql);
             }
             sessionStorage.clear();
-            return fault === 'reject'
-              ? Promise.reject(new Error('database or disk is full'))
-              : new Promise(() => undefined);
+            if (fault === 'block') {
+              return new Promise(() => undefined);
+            }
+            const message =
+              fault === 'diskFull' ? 'database or disk is full' : 'file is not a database';
+            return Promise.reject(new Error(message));
           };
           return connection;
         };
