@@ -11,6 +11,15 @@ it('invites the first dream', async () => {
   expect(await screen.findByText('Record your first dream.')).toBeOnTheScreen();
 });
 
+it('does not replace the first button that it shows for an empty journal', async () => {
+  await renderDreamList();
+  const recordButton = await screen.findByRole('button', { name: 'Record a dream' });
+
+  await screen.findByText('Record your first dream.');
+
+  expect(recordButton).toBeOnTheScreen();
+});
+
 it('groups dreams by month, newest first', async () => {
   const dreams = [
     buildDream({ title: 'Dream A', dreamDate: '2026-02-28' }),
