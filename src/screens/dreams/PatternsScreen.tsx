@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { EmptyState, Screen, ScrollContent, ThemedText } from '@/components';
 import { PeriodFilter } from '@/features/dreams/patterns/PeriodFilter';
 import { TagChart } from '@/features/dreams/patterns/TagChart';
-import { TAG_KINDS } from '@/features/dreams/tags/tagNames';
+import { listTagNames, TAG_KINDS } from '@/features/dreams/tags/tagNames';
 import { useTranslation } from '@/i18n';
 import type { RouteProps } from '@/navigation/routes';
 import type { PatternPeriod } from '@/navigation/routes/dreams';
@@ -34,11 +34,16 @@ export function PatternsScreen({ navigation }: RouteProps<'Patterns'>): ReactNod
   );
 
   function renderCharts(dreams: TaggedDream[]): ReactNode {
+    const hasBars = dreams.some((dream) =>
+      TAG_KINDS.some((kind) => listTagNames(dream, kind).length > 0),
+    );
     return (
       <>
-        <ThemedText variant="bodySmall" color="textSecondary">
-          {t('patterns.summary', { count: dreams.length })}
-        </ThemedText>
+        {hasBars && (
+          <ThemedText variant="bodySmall" color="textSecondary">
+            {t('patterns.summary', { count: dreams.length })}
+          </ThemedText>
+        )}
         {TAG_KINDS.map((kind) => (
           <TagChart
             key={kind}
