@@ -39,7 +39,7 @@ export function Button({
   const { contentColor, ...containerColors } = getButtonAppearance(
     variant,
     colors,
-    disabled || isLoading,
+    disabled && !isLoading,
   );
   return (
     <PressableScale

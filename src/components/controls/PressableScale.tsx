@@ -27,12 +27,13 @@ export function PressableScale({
   ...props
 }: PressableScaleProps): ReactNode {
   const { scaleStyle, ...pressHandlers } = usePressScale();
+  const isDimmed = disabled && !props['aria-busy'];
   return (
     <AnimatedPressable
       role="button"
       disabled={disabled}
       onPress={() => onPress()}
-      style={[style, disabled && styles.disabled, scaleStyle]}
+      style={[style, isDimmed && styles.dimmed, scaleStyle]}
       {...pressHandlers}
       {...props}
     />
@@ -40,5 +41,5 @@ export function PressableScale({
 }
 
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.5 },
+  dimmed: { opacity: 0.5 },
 });
