@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, ThemedText } from '@/components';
 import { useAccount } from '@/contexts/SessionContext';
 import { useTranslation, type Translate } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 import type { ApiSchemas } from '@/types/api';
+
+// With larger text, a word such as "interpretations" is wider than its column.
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 type DescribeLimit = (limits: ApiSchemas['PlanLimits'], t: Translate) => string;
 
@@ -27,6 +30,7 @@ export function PlanComparison(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { limits } = useAccount();
+  const hasColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const rows = [
     ...LIMIT_DESCRIBERS.map((describeLimit) => ({
       free: describeLimit(limits.free, t),
@@ -36,6 +40,40 @@ export function PlanComparison(): ReactNode {
   ];
   return (
     <Card style={styles.table}>
+      {hasColumns && <ColumnHeadings />}
+      {rows.map((row) => (
+        <View
+          key={row.free}
+          accessible
+          role="group"
+          aria-label={t('subscription.comparison.row', row)}
+          style={[styles.row, styles.divider, { borderColor: colors.border }]}
+        >
+          {hasColumns ? (
+            <>
+              <ThemedText variant="bodySmall" color="textSecondary" style={styles.cell}>
+                {row.free}
+              </ThemedText>
+              <ThemedText variant="bodySmall" style={styles.cell}>
+                {row.premium}
+              </ThemedText>
+            </>
+          ) : (
+            <ThemedText variant="bodySmall" style={styles.cell}>
+              {t('subscription.comparison.row', row)}
+            </ThemedText>
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function ColumnHeadings(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <>
       <View
         style={[
           styles.premiumColumn,
@@ -50,23 +88,7 @@ export function PlanComparison(): ReactNode {
           {t('subscription.comparison.premium')}
         </ThemedText>
       </View>
-      {rows.map((row) => (
-        <View
-          key={row.free}
-          accessible
-          role="group"
-          aria-label={t('subscription.comparison.row', row)}
-          style={[styles.row, styles.divider, { borderColor: colors.border }]}
-        >
-          <ThemedText variant="bodySmall" color="textSecondary" style={styles.cell}>
-            {row.free}
-          </ThemedText>
-          <ThemedText variant="bodySmall" style={styles.cell}>
-            {row.premium}
-          </ThemedText>
-        </View>
-      ))}
-    </Card>
+    </>
   );
 }
 
