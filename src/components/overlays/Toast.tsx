@@ -43,8 +43,8 @@ export function Toast({ message, isError }: ToastProps): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    left: spacing.md,
+    right: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
