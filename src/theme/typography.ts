@@ -30,4 +30,4 @@ export const textStyles = {
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 17 },
 } satisfies Record<string, TextStyle>;
 
-export type TextVariant = keyof typeof textStyles;
+export type TextStyleName = keyof typeof textStyles;

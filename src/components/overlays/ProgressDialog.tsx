@@ -32,7 +32,7 @@ export function ProgressDialog<Result>({
   useEffect(() => startTask(), []);
 
   return (
-    <Dialog title={title} message={t('encryption.keepOpen')}>
+    <Dialog title={title} message={t('common.keepOpen')}>
       <ProgressBar fraction={percent / 100} accessibilityLabel={title} />
     </Dialog>
   );

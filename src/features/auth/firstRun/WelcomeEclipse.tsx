@@ -19,9 +19,9 @@ const ENTRANCE_ROTATION_DEGREES = 18;
 const ORBIT_RADIUS = 42;
 const EMBLEM_SIZE = 16;
 const EMBLEM_CLEARANCE_ANGLE = 0.027;
-const RAY_COUNT = 80;
-const RAY_START_RADIUS = 24;
-const RAY_LENGTHS = [8, 2.5, 4.5, 2.5];
+const CORONA_RAY_COUNT = 80;
+const CORONA_RAY_START_RADIUS = 24;
+const CORONA_RAY_LENGTHS = [8, 2.5, 4.5, 2.5];
 
 const PERSONA_IDS: PersonaId[] = ['wise', 'shadow', 'anima', 'child', 'mirror'];
 
@@ -30,10 +30,11 @@ function getPoint(radius: number, angle: number): [x: number, y: number] {
   return [50 + radius * Math.sin(radians), 50 - radius * Math.cos(radians)];
 }
 
-const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
-  const angle = index / RAY_COUNT;
-  const endRadius = RAY_START_RADIUS + (RAY_LENGTHS[index % RAY_LENGTHS.length] ?? 0);
-  return `M${getPoint(RAY_START_RADIUS, angle)}L${getPoint(endRadius, angle)}`;
+const CORONA_PATH = Array.from({ length: CORONA_RAY_COUNT }, (_, index) => {
+  const angle = index / CORONA_RAY_COUNT;
+  const endRadius =
+    CORONA_RAY_START_RADIUS + (CORONA_RAY_LENGTHS[index % CORONA_RAY_LENGTHS.length] ?? 0);
+  return `M${getPoint(CORONA_RAY_START_RADIUS, angle)}L${getPoint(endRadius, angle)}`;
 }).join('');
 
 const ORBIT_PATH = PERSONA_IDS.map((_, index) => {
@@ -61,7 +62,7 @@ export function WelcomeEclipse({ size }: { size: number }): ReactNode {
       <EclipseMark size={size * 0.78} />
       <Animated.View style={[StyleSheet.absoluteFill, entranceStyle]}>
         <Svg width={size} height={size} viewBox="0 0 100 100" fill="none" strokeLinecap="round">
-          <Path d={RAYS_PATH} stroke={colors.eclipseCrescent} strokeWidth={0.3} opacity={0.85} />
+          <Path d={CORONA_PATH} stroke={colors.eclipseCrescent} strokeWidth={0.3} opacity={0.85} />
           <Path d={ORBIT_PATH} stroke={colors.star} strokeWidth={0.25} opacity={0.35} />
         </Svg>
         {PERSONA_IDS.map((personaId, index) => {
