@@ -20,7 +20,8 @@ for (const [state, fault, role, labelKey] of [
     await page.getByText(t('dialogue.list.empty')).waitFor();
     await interceptNextStatement('BEGIN', fault);
     await app.openTab('DreamList');
-    await page.getByRole(role, { name: t(labelKey) }).waitFor();
+    // A trial click fails if a floating control covers the element.
+    await page.getByRole(role, { name: t(labelKey) }).click({ trial: true });
     await app.captureScreen(`tab-${state}`);
   });
 }
