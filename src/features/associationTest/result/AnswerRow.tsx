@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@/components';
+import { Badge } from '@/components/Badge';
 import { useTranslation } from '@/i18n';
 import { radii, spacing, useTheme } from '@/theme';
 import type { AssociationItem, Stored } from '@/types/entities';
@@ -17,6 +18,7 @@ export function AnswerRow({ item, isHighlighted }: AnswerRowProps): ReactNode {
   const localization = useTranslation();
   const { t } = localization;
   const { colors } = useTheme();
+  const latency = formatLatency(item.latencyMs, localization);
   const missingResponseKey = item.isUnreadable
     ? 'common.unreadable'
     : 'associationTest.flags.empty.name';
@@ -30,14 +32,15 @@ export function AnswerRow({ item, isHighlighted }: AnswerRowProps): ReactNode {
       <ThemedText variant="bodySmall" color="textSecondary" style={styles.cell}>
         {item.response || t(missingResponseKey)}
       </ThemedText>
-      <ThemedText
-        variant="caption"
-        color={item.flagged ? 'accent' : 'textSecondary'}
-        align="right"
-        style={styles.latency}
-      >
-        {formatLatency(item.latencyMs, localization)}
-      </ThemedText>
+      <View style={styles.latency}>
+        {item.flagged ? (
+          <Badge label={latency} />
+        ) : (
+          <ThemedText variant="caption" color="textSecondary">
+            {latency}
+          </ThemedText>
+        )}
+      </View>
     </View>
   );
 }
@@ -51,5 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   cell: { flex: 1 },
-  latency: { minWidth: 40, fontVariant: ['tabular-nums'] },
+  latency: { minWidth: 48, alignItems: 'center', marginRight: -spacing.xs },
 });
