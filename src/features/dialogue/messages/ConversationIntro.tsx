@@ -61,7 +61,7 @@ export function ConversationIntro({
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  intro: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   persona: { alignItems: 'center', marginBottom: spacing.md, paddingHorizontal: spacing.lg },
   sourceLink: { alignSelf: 'center' },
   question: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
