@@ -66,6 +66,11 @@ export class PreviewApp {
   /** Saves build/screenshots/<name>.<variant>.png and checks the screen with axe. */
   async captureScreen(name: string) {
     const variant = test.info().project.name.replace('screenshots-', '');
+    // A scroll event arrives with the next frame, and what it changes renders in the one after.
+    await this.page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    });
     await this.page.screenshot({ path: `build/screenshots/${name}.${variant}.png` });
 
     const { violations } = await new AxeBuilder({ page: this.page })
