@@ -10,7 +10,7 @@ export function Badge({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors.accentTint }]}>
-      <ThemedText variant="caption" color="accent" numberOfLines={2}>
+      <ThemedText variant="caption" color="accent" numberOfLines={2} style={styles.label}>
         {label}
       </ThemedText>
     </View>
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radii.input,
   },
+  label: { fontVariant: ['tabular-nums'] },
 });

@@ -36,7 +36,7 @@ export function AnswerRow({ item, isHighlighted }: AnswerRowProps): ReactNode {
         {item.flagged ? (
           <Badge label={latency} />
         ) : (
-          <ThemedText variant="caption" color="textSecondary">
+          <ThemedText variant="caption" color="textSecondary" style={styles.latencyText}>
             {latency}
           </ThemedText>
         )}
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
   },
   cell: { flex: 1 },
   latency: { minWidth: 48, alignItems: 'center', marginRight: -spacing.xs },
+  latencyText: { fontVariant: ['tabular-nums'] },
 });

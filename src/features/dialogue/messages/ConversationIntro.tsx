@@ -61,7 +61,12 @@ export function ConversationIntro({
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  intro: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   persona: { alignItems: 'center', marginBottom: spacing.md, paddingHorizontal: spacing.lg },
   sourceLink: { alignSelf: 'center' },
   question: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
