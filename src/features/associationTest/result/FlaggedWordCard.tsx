@@ -32,7 +32,7 @@ export function FlaggedWordCard({
     <Card style={isHighlighted && { borderColor: colors.accent }}>
       <View style={styles.header}>
         <Badge label={t(`associationTest.flags.${category}.name`)} />
-        <ThemedText variant="caption" color="textSecondary">
+        <ThemedText variant="caption" color="textSecondary" style={styles.latency}>
           {formatLatency(item.latencyMs, localization)}
         </ThemedText>
       </View>
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  latency: { fontVariant: ['tabular-nums'] },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
   response: { flexShrink: 1 },
 });
