@@ -13,19 +13,23 @@ export interface TagCount extends Tag {
  * order of tags with equal counts, follow their first occurrence in `dreams`.
  */
 export function countTags(dreams: TaggedDream[], kind: Tag['kind']): TagCount[] {
-  const tagsByKey = new Map<string, { name: string; dreamIds: Set<string> }>();
+  const tagsByKey = new Map<string, { name: string; dreamCount: number; lastDream: TaggedDream }>();
   // Unicode normalization is the costly step, and most names repeat.
   const keysByName = new Map<string, string>();
   for (const dream of dreams) {
     for (const name of listTagNames(dream, kind)) {
       const key = keysByName.get(name) ?? normalizeText(name);
       keysByName.set(name, key);
-      const tag = tagsByKey.get(key) ?? { name, dreamIds: new Set() };
-      tag.dreamIds.add(dream.id);
-      tagsByKey.set(key, tag);
+      const tag = tagsByKey.get(key);
+      if (!tag) {
+        tagsByKey.set(key, { name, dreamCount: 1, lastDream: dream });
+      } else if (tag.lastDream !== dream) {
+        tag.dreamCount += 1;
+        tag.lastDream = dream;
+      }
     }
   }
   return [...tagsByKey.values()]
-    .map(({ name, dreamIds }) => ({ kind, name, dreamCount: dreamIds.size }))
+    .map(({ name, dreamCount }) => ({ kind, name, dreamCount }))
     .sort((first, second) => second.dreamCount - first.dreamCount);
 }
